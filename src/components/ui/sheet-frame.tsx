@@ -1,0 +1,99 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useThemeColor } from './theme';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: 220 };
+
+export type SheetControlProps = {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet, not when `isOpen` becomes false. */
+  onClose: () => void;
+};
+
+type SheetFrameProps = SheetControlProps & { isFullHeight?: boolean; children: ReactNode };
+
+/** A controlled bottom sheet, for content that brings its own BottomSheetFlatList. */
+export function SheetFrame({ isOpen, onClose, isFullHeight = false, children }: SheetFrameProps) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    isPresentedRef.current = true;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+
+    return () => {
+      subscription.remove();
+      if (isPresentedRef.current) {
+        isPresentedRef.current = false;
+        modal?.dismiss();
+      }
+    };
+  }, [isOpen]);
+
+  function handleDismiss() {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible container would hide the sheet's controls from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      animationConfigs={ANIMATION_CONFIG}
+      topInset={insets.top + 12}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: useThemeColor('card'), borderRadius: 24 }}
+      handleIndicatorStyle={{ backgroundColor: useThemeColor('border'), width: 40, height: 5 }}
+      onDismiss={handleDismiss}
+    >
+      {children}
+    </BottomSheetModal>
+  );
+}
+
+/** The padding that keeps a sheet's content above the home indicator and the keyboard. */
+export function useSheetBottomPadding(): number {
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return Math.max(keyboardHeight, useSafeAreaInsets().bottom, 8) + 8;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel="Dismiss"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { type ComponentType, createContext, use } from 'react';
+import type { MMKV } from 'react-native-mmkv';
+
+export type GoogleCredential = { idToken: string; serverAuthCode: string | null };
+
+export type GoogleAuth = {
+  /** Resolves to null when the user dismisses the prompt. */
+  signIn: () => Promise<GoogleCredential | null>;
+};
+
+export type TokenStorage = {
+  getToken: () => string | null;
+  setToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+};
+
+export type DateTimePickerProps = {
+  isOpen: boolean;
+  title: string;
+  mode: 'date' | 'datetime';
+  /** The selection when the picker opens. */
+  value: Date;
+  minimumDate?: Date;
+  timeZone: string;
+  /** Followed by `onClose`. */
+  onConfirm: (value: Date) => void;
+  onClose: () => void;
+};
+
+/** What the app needs from the device. The entry point passes the implementations to AppRoot. */
+export type AppServices = {
+  googleAuth: GoogleAuth;
+  tokenStorage: TokenStorage;
+  storage: MMKV;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+};
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error('useServices must be called inside ServicesContext');
+  }
+  return services;
+}
