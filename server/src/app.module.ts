@@ -1,0 +1,25 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { AuthModule } from './auth/auth.module.js';
+import { SessionGuard } from './auth/session.guard.js';
+import { ApiExceptionFilter } from './common/errors/api-exception.filter.js';
+import { ZodValidationPipe } from './common/zod-validation.pipe.js';
+import type { Config } from './config/config.js';
+import { DatabaseModule } from './database/database.module.js';
+import { HealthModule } from './health/health.module.js';
+import { type Ports, PortsModule } from './ports.module.js';
+
+@Module({
+  imports: [DatabaseModule, AuthModule, HealthModule],
+  providers: [
+    { provide: APP_FILTER, useClass: ApiExceptionFilter },
+    { provide: APP_PIPE, useClass: ZodValidationPipe },
+    { provide: APP_GUARD, useClass: SessionGuard },
+  ],
+})
+export class AppModule {
+  /** `entryModules` are the modules that only one entry point has, such as a gateway's callbacks. */
+  static register(config: Config, ports: Ports, entryModules: DynamicModule[] = []): DynamicModule {
+    return { module: AppModule, imports: [PortsModule.register(config, ports), ...entryModules] };
+  }
+}

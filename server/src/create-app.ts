@@ -1,0 +1,50 @@
+import type { DynamicModule, LoggerService } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { AppModule } from './app.module.js';
+import { applyRouteBodyLimit, DEFAULT_BODY_LIMIT_BYTES } from './common/body-limit.js';
+import { ApiError } from './common/errors/api-error.js';
+import { sendErrorReply } from './common/errors/api-exception.filter.js';
+import { logRequest } from './common/logging/log-request.js';
+import { PinoLogger } from './common/logging/pino-logger.js';
+import type { Config } from './config/config.js';
+import type { Ports } from './ports.module.js';
+
+interface AppOptions {
+  config: Config;
+  ports: Ports;
+  entryModules?: DynamicModule[];
+  logger?: LoggerService;
+}
+
+/** Creates the application that every entry point runs. The caller starts it with `listen`. */
+export async function createApp({
+  config,
+  ports,
+  entryModules,
+  logger = new PinoLogger(config.logLevel),
+}: AppOptions): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    trustProxy: config.trustedProxies,
+    frameworkErrors: rejectMalformedUrl,
+  });
+  adapter.getInstance().addHook('onRoute', applyRouteBodyLimit).addHook('onResponse', logRequest);
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.register(config, ports, entryModules),
+    adapter,
+    { logger, abortOnError: false },
+  );
+  app.useSecurityHeaders();
+  return app;
+}
+
+/** Fastify's router reports these errors before Nest's exception filter is reached. */
+function rejectMalformedUrl(
+  error: FastifyError,
+  _request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  sendErrorReply(reply, new ApiError('malformed_request', `The URL is invalid (${error.code})`));
+}

@@ -1,0 +1,17 @@
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { createInstantColumn } from './columns.js';
+import { createUserIdColumn } from './users.js';
+
+export const templates = pgTable(
+  'templates',
+  {
+    userId: createUserIdColumn(),
+    id: uuid('id').notNull(),
+    title: text('title').notNull(),
+    body: text('body').notNull(),
+    updatedAt: createInstantColumn('updated_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
+
+export type TemplateRow = typeof templates.$inferSelect;

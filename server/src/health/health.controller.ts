@@ -1,0 +1,17 @@
+import { Controller, Get } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { Public } from '../auth/auth.decorators.js';
+import { type HealthDto, healthSchema } from './health.dto.js';
+import { HealthService } from './health.service.js';
+
+@Public()
+@Controller('health')
+export class HealthController {
+  constructor(private readonly healthService: HealthService) {}
+
+  @Get()
+  @ApiOkResponse({ standardSchema: healthSchema })
+  checkHealth(): Promise<HealthDto> {
+    return this.healthService.checkHealth();
+  }
+}

@@ -1,0 +1,30 @@
+import { defineConfig } from 'vitest/config';
+
+const databaseTestOptions = {
+  globalSetup: 'test/support/global-setup.ts',
+  setupFiles: 'test/support/file-setup.ts',
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{src,dev}/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
+      },
+      {
+        test: {
+          ...databaseTestOptions,
+          name: 'integration',
+          include: ['test/**/*.test.ts'],
+          exclude: ['test/kannel/**'],
+        },
+      },
+    ],
+  },
+});
