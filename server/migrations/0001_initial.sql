@@ -2,6 +2,7 @@ CREATE TYPE "public"."backup_run_kind" AS ENUM('backup', 'restore', 'contacts');
 CREATE TYPE "public"."backup_run_status" AS ENUM('ok', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."delivery_error" AS ENUM('gateway_unavailable', 'gateway_rejected', 'undelivered', 'outcome_unknown', 'send_window_exceeded', 'opted_out', 'quota_exceeded', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."delivery_state" AS ENUM('queued', 'sent', 'delivered', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."receipt_status" AS ENUM('accepted', 'delivered', 'undelivered', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."message_state" AS ENUM('scheduled', 'sending', 'sent', 'partial', 'failed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."repeat" AS ENUM('none', 'daily', 'weekdays', 'weekly', 'monthly', 'yearly');--> statement-breakpoint
 CREATE TABLE "backup_runs" (
@@ -27,10 +28,13 @@ CREATE TABLE "deliveries" (
 	"error" "delivery_error",
 	"provider_id" text,
 	"sent_at" timestamp (3) with time zone,
-	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
-	"lease_expires_at" timestamp (3) with time zone,
 	"acknowledged_at" timestamp (3) with time zone,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"attempted_at" timestamp (3) with time zone,
+	"reference" text,
+	"receipt_status" "receipt_status",
+	"lease_expires_at" timestamp (3) with time zone,
 	CONSTRAINT "deliveries_occurrence_phone_unique" UNIQUE("user_id","message_id","occurrence_at","phone_e164")
 );
 --> statement-breakpoint
@@ -124,6 +128,7 @@ CREATE TABLE "users" (
 	"sheet_hash" text,
 	"last_backup_at" timestamp (3) with time zone,
 	"next_send_at" timestamp (3) with time zone,
+	"next_due_at" timestamp (3) with time zone,
 	"quota_date" date,
 	"quota_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -139,6 +144,11 @@ ALTER TABLE "recent_contacts" ADD CONSTRAINT "recent_contacts_user_id_users_id_f
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "backup_runs_user_idx" ON "backup_runs" USING btree ("user_id","at");--> statement-breakpoint
-CREATE INDEX "deliveries_due_idx" ON "deliveries" USING btree ("due_at") WHERE "deliveries"."state" = 'queued';--> statement-breakpoint
+CREATE INDEX "deliveries_queued_idx" ON "deliveries" USING btree ("user_id","due_at","message_id") WHERE state = 'queued';--> statement-breakpoint
+CREATE INDEX "deliveries_lease_idx" ON "deliveries" USING btree ("lease_expires_at") WHERE lease_expires_at IS NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX "deliveries_reference_idx" ON "deliveries" USING btree ("reference") WHERE reference IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "deliveries_failure_idx" ON "deliveries" USING btree ("user_id","message_id","occurrence_at") WHERE state = 'failed' AND error <> 'cancelled' AND acknowledged_at IS NULL;--> statement-breakpoint
 CREATE INDEX "messages_due_idx" ON "messages" USING btree ("next_run_at") WHERE "messages"."next_run_at" is not null;--> statement-breakpoint
-CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_claim_at_idx" ON "users" USING btree (greatest(next_due_at, next_send_at)) WHERE next_due_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "users_next_due_at_idx" ON "users" USING btree ("next_due_at") WHERE next_due_at IS NOT NULL;

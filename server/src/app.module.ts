@@ -6,11 +6,14 @@ import { ApiExceptionFilter } from './common/errors/api-exception.filter.js';
 import { ZodValidationPipe } from './common/zod-validation.pipe.js';
 import type { Config } from './config/config.js';
 import { DatabaseModule } from './database/database.module.js';
+import { DeliveriesModule } from './deliveries/deliveries.module.js';
 import { HealthModule } from './health/health.module.js';
 import { type Ports, PortsModule } from './ports.module.js';
+import { SchedulerModule } from './scheduler/scheduler.module.js';
+import { SmsModule } from './sms/sms.module.js';
 
 @Module({
-  imports: [DatabaseModule, AuthModule, HealthModule],
+  imports: [DatabaseModule, AuthModule, HealthModule, DeliveriesModule, SchedulerModule, SmsModule],
   providers: [
     { provide: APP_FILTER, useClass: ApiExceptionFilter },
     { provide: APP_PIPE, useClass: ZodValidationPipe },

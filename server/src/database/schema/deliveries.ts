@@ -7,6 +7,7 @@ import {
   pgTable,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from './columns.js';
@@ -30,6 +31,17 @@ export const deliveryErrorEnum = pgEnum('delivery_error', [
   'cancelled',
 ]);
 
+export const receiptStatusEnum = pgEnum('receipt_status', [
+  'accepted',
+  'delivered',
+  'undelivered',
+  'rejected',
+]);
+
+/** A recipient that Cancel left unsent is not a failure. */
+export const isUnacknowledgedFailure = sql`state = 'failed' AND error <> 'cancelled' AND acknowledged_at IS NULL`;
+
+/** One SMS to one recipient in one occurrence. The `queued` rows are the send queue. */
 export const deliveries = pgTable(
   'deliveries',
   {
@@ -45,10 +57,15 @@ export const deliveries = pgTable(
     error: deliveryErrorEnum('error'),
     providerId: text('provider_id'),
     sentAt: createInstantColumn('sent_at'),
-    attemptCount: integer('attempt_count').notNull().default(0),
     dueAt: createInstantColumn('due_at').notNull(),
-    leaseExpiresAt: createInstantColumn('lease_expires_at'),
     acknowledgedAt: createInstantColumn('acknowledged_at'),
+    attemptCount: integer('attempt_count').notNull().default(0),
+    // The remaining columns describe the latest attempt.
+    attemptedAt: createInstantColumn('attempted_at'),
+    reference: text('reference'),
+    receiptStatus: receiptStatusEnum('receipt_status'),
+    /** Set from the claim until a result or a receipt is recorded. */
+    leaseExpiresAt: createInstantColumn('lease_expires_at'),
   },
   (table) => [
     foreignKey({
@@ -62,12 +79,22 @@ export const deliveries = pgTable(
       table.occurrenceAt,
       table.phoneE164,
     ),
-    index('deliveries_due_idx')
-      .on(table.dueAt)
-      .where(sql`${table.state} = 'queued'`),
+    index('deliveries_queued_idx')
+      .on(table.userId, table.dueAt, table.messageId)
+      .where(sql`state = 'queued'`),
+    index('deliveries_lease_idx')
+      .on(table.leaseExpiresAt)
+      .where(sql`lease_expires_at IS NOT NULL`),
+    uniqueIndex('deliveries_reference_idx')
+      .on(table.reference)
+      .where(sql`reference IS NOT NULL`),
+    index('deliveries_failure_idx')
+      .on(table.userId, table.messageId, table.occurrenceAt)
+      .where(isUnacknowledgedFailure),
   ],
 );
 
 export type DeliveryRow = typeof deliveries.$inferSelect;
 export type DeliveryState = DeliveryRow['state'];
 export type DeliveryError = NonNullable<DeliveryRow['error']>;
+export type ReceiptStatus = NonNullable<DeliveryRow['receiptStatus']>;

@@ -1,0 +1,44 @@
+import { Controller, Get, HttpCode, HttpStatus, Param, Post, Query } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { CurrentUser } from '../auth/auth.decorators.js';
+import { uuidSchema } from '../common/schemas.js';
+import type { UserRow } from '../database/schema/users.js';
+import {
+  type FailureList,
+  failureListSchema,
+  type OccurrencePage,
+  type OccurrencePageQuery,
+  occurrencePageQuerySchema,
+  occurrencePageSchema,
+} from './deliveries.dto.js';
+import { OccurrencesService } from './occurrences.service.js';
+
+@Controller()
+export class OccurrencesController {
+  constructor(private readonly service: OccurrencesService) {}
+
+  @Get('messages/:id/occurrences')
+  @ApiOkResponse({ standardSchema: occurrencePageSchema })
+  listOccurrences(
+    @CurrentUser() user: UserRow,
+    @Param('id', { schema: uuidSchema }) messageId: string,
+    @Query({ schema: occurrencePageQuerySchema }) query: OccurrencePageQuery,
+  ): Promise<OccurrencePage> {
+    return this.service.listOccurrences({ userId: user.id, messageId }, query);
+  }
+
+  @Get('failures')
+  @ApiOkResponse({ standardSchema: failureListSchema })
+  listFailures(@CurrentUser() user: UserRow): Promise<FailureList> {
+    return this.service.listFailures(user.id);
+  }
+
+  @Post('messages/:id/acknowledge-failures')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  acknowledgeFailures(
+    @CurrentUser() user: UserRow,
+    @Param('id', { schema: uuidSchema }) messageId: string,
+  ): Promise<void> {
+    return this.service.acknowledgeFailures({ userId: user.id, messageId });
+  }
+}

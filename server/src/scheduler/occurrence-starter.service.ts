@@ -1,0 +1,87 @@
+import { Injectable, Logger } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { Database, type Transaction } from '../database/database.js';
+import { DeliveriesRepository } from '../deliveries/deliveries.repository.js';
+import { DeliveriesService } from '../deliveries/deliveries.service.js';
+import { type MessageKey, serializeMessageKey } from '../deliveries/message-key.js';
+import { DueMessagesRepository } from './due-messages.repository.js';
+import { buildOccurrencePlan, type DueMessage } from './occurrence-plan.js';
+
+const BATCH_SIZE = 100;
+const DEFERRAL_MS = 10_000;
+
+/** Turns due messages into queued deliveries. */
+@Injectable()
+export class OccurrenceStarterService {
+  private readonly logger = new Logger(OccurrenceStarterService.name);
+  private deferredMessages: (MessageKey & { retryAt: Date })[] = [];
+
+  constructor(
+    private readonly database: Database,
+    private readonly repository: DueMessagesRepository,
+    private readonly deliveriesRepository: DeliveriesRepository,
+    private readonly deliveriesService: DeliveriesService,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns the messages that failed to start in this process within the last `DEFERRAL_MS`. */
+  getDeferredMessages(): MessageKey[] {
+    const currentTime = this.clock.getCurrentTime();
+    this.deferredMessages = this.deferredMessages.filter(({ retryAt }) => retryAt > currentTime);
+    return this.deferredMessages;
+  }
+
+  /**
+   * Starts one occurrence each of up to `limit` due messages and returns their count. A batch that
+   * fails is repeated one message at a time, so that only the message that throws is deferred.
+   */
+  async startDueOccurrences(limit = BATCH_SIZE): Promise<number> {
+    let dueMessages: DueMessage[] = [];
+    try {
+      await this.database.transaction(async (transaction) => {
+        dueMessages = await this.repository.lockDueMessages(transaction, {
+          currentTime: this.clock.getCurrentTime(),
+          excludedKeys: this.getDeferredMessages(),
+          limit,
+        });
+        if (dueMessages.length > 0) await this.startOccurrences(transaction, dueMessages);
+      });
+    } catch (error) {
+      const [firstMessage] = dueMessages;
+      if (!firstMessage) throw error;
+      if (limit === 1) this.deferMessage(firstMessage, error);
+      else await this.startIndividually(dueMessages.length, error);
+    }
+    return dueMessages.length;
+  }
+
+  private async startOccurrences(transaction: Transaction, messages: DueMessage[]): Promise<void> {
+    const recipientsByKey = await this.repository.findRecipients(transaction, messages);
+    const plans = messages.map((message) =>
+      buildOccurrencePlan(message, recipientsByKey.get(serializeMessageKey(message)) ?? []),
+    );
+    const deliveries = plans.flatMap((plan) => plan.deliveries);
+
+    const insertedCount = await this.repository.insertDeliveries(transaction, deliveries);
+    await this.repository.markSending(transaction, plans);
+    await this.deliveriesRepository.refreshNextDueAt(
+      transaction,
+      plans.map((plan) => plan.userId),
+    );
+    // A message rescheduled onto one of its past occurrences may have nothing left to send.
+    if (insertedCount < deliveries.length) {
+      await this.deliveriesService.refreshMessageStates(transaction, plans);
+    }
+  }
+
+  private async startIndividually(messageCount: number, error: unknown): Promise<void> {
+    this.logger.warn('Batch failed; starting its messages individually', error, { messageCount });
+    for (let index = 0; index < messageCount; index += 1) await this.startDueOccurrences(1);
+  }
+
+  private deferMessage({ userId, messageId }: MessageKey, error: unknown): void {
+    const retryAt = new Date(this.clock.getCurrentTime().getTime() + DEFERRAL_MS);
+    this.deferredMessages.push({ userId, messageId, retryAt });
+    this.logger.error('Failed to start an occurrence', error, { userId, messageId, retryAt });
+  }
+}

@@ -1,0 +1,110 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { Database, type Transaction } from '../database/database.js';
+import { DeliveriesRepository } from '../deliveries/deliveries.repository.js';
+import { DeliveriesService } from '../deliveries/deliveries.service.js';
+import {
+  applyAttemptResult,
+  type AttemptResult,
+  isPossiblySent,
+} from '../deliveries/delivery-transitions.js';
+import { type ClaimedDelivery, SendQueueRepository } from './send-queue.repository.js';
+
+const STALE_BATCH_SIZE = 100;
+
+export interface FinishedAttempt {
+  delivery: ClaimedDelivery;
+  result: AttemptResult;
+  finishedAt: Date;
+}
+
+/** Writes the outcomes of deliveries in batches. */
+@Injectable()
+export class ResultRecorderService {
+  private readonly pendingAttempts = new Set<FinishedAttempt>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly repository: SendQueueRepository,
+    private readonly deliveriesRepository: DeliveriesRepository,
+    private readonly deliveriesService: DeliveriesService,
+    private readonly clock: Clock,
+  ) {}
+
+  addResult(attempt: FinishedAttempt): void {
+    this.pendingAttempts.add(attempt);
+  }
+
+  getPendingCount(): number {
+    return this.pendingAttempts.size;
+  }
+
+  /**
+   * Returns the count of recorded results. A result stays pending until its transaction commits,
+   * so neither a dropped connection nor a lock on its user loses it or delays the other results.
+   */
+  async recordPendingResults(): Promise<number> {
+    const attempts = [...this.pendingAttempts];
+    if (attempts.length === 0) return 0;
+
+    const recordedAttempts = await this.database.transaction(async (transaction) => {
+      const skippedUserIds = await this.repository.tryLockUsers(
+        transaction,
+        attempts.map(({ delivery }) => delivery.userId),
+      );
+      const lockedAttempts = attempts.filter(
+        ({ delivery }) => !skippedUserIds.has(delivery.userId),
+      );
+      if (lockedAttempts.length > 0) await this.recordResults(transaction, lockedAttempts);
+      return lockedAttempts;
+    });
+    for (const attempt of recordedAttempts) this.pendingAttempts.delete(attempt);
+    return recordedAttempts.length;
+  }
+
+  /** Fails deliveries whose lease or send window has expired and returns their message count. */
+  failStaleDeliveries(): Promise<number> {
+    return this.database.transaction(async (transaction) => {
+      const currentTime = this.clock.getCurrentTime();
+      const userIds = await this.repository.lockUsersWithStaleDeliveries(
+        transaction,
+        currentTime,
+        STALE_BATCH_SIZE,
+      );
+      if (userIds.length === 0) return 0;
+
+      const keys = await this.repository.failStaleDeliveries(transaction, userIds, currentTime);
+      await this.deliveriesService.refreshDerivedState(transaction, keys);
+      return keys.length;
+    });
+  }
+
+  private async recordResults(
+    transaction: Transaction,
+    attempts: FinishedAttempt[],
+  ): Promise<void> {
+    const storedDeliveries = await this.deliveriesRepository.findAttempts(
+      transaction,
+      attempts.map(({ delivery }) => delivery.reference),
+    );
+    const deliveriesByReference = new Map(storedDeliveries.map((row) => [row.reference, row]));
+    const updatedDeliveries = attempts.flatMap(({ delivery, result, finishedAt }) => {
+      // A delivery is absent when its message was deleted during the send.
+      const stored = deliveriesByReference.get(delivery.reference);
+      return (stored && applyAttemptResult(stored, result, finishedAt)) ?? [];
+    });
+
+    await this.deliveriesRepository.updateAttempts(transaction, updatedDeliveries);
+    await this.deliveriesService.refreshDerivedState(transaction, updatedDeliveries);
+    await this.repository.releaseUsers(
+      transaction,
+      attempts.map(({ delivery, result, finishedAt }) => ({
+        userId: delivery.userId,
+        reservedUntil: delivery.reservedUntil,
+        finishedAt,
+        isAttempted: result.status === 'accepted' || result.status === 'failed',
+        isPossiblySent: isPossiblySent(result),
+      })),
+    );
+  }
+}

@@ -1,0 +1,182 @@
+import { Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { Database, type Transaction } from '../database/database.js';
+import { userClaimAt } from '../database/schema/users.js';
+import { unnestRows } from '../database/unnest-rows.js';
+import { getSendWindowStart, SEND_WINDOW_MS } from '../deliveries/delivery-transitions.js';
+import type { MessageKey } from '../deliveries/message-key.js';
+import { isStartable } from './due-messages.repository.js';
+
+export type ClaimedDelivery = {
+  userId: string;
+  phoneE164: string;
+  text: string;
+  reference: string;
+  isOptedOut: boolean;
+  /** The user's text count for the UTC day, this delivery included. */
+  quotaCount: number;
+  /** The `users.next_send_at` that the claim set, which identifies the claim on release. */
+  reservedUntil: string;
+};
+
+interface UserRelease extends Pick<ClaimedDelivery, 'userId' | 'reservedUntil'> {
+  finishedAt: Date;
+  /** False when `SmsSender.send` was not called, so the user's delay does not start. */
+  isAttempted: boolean;
+  /** False when the SMS was certainly not sent, so it does not count against the quota. */
+  isPossiblySent: boolean;
+}
+
+type DueTimes = Record<'startAt' | 'claimAt' | 'staleAt', number>;
+
+@Injectable()
+export class SendQueueRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns, in epoch milliseconds, when each scheduler step next has work; Infinity if never. */
+  async findDueTimes(excludedKeys: MessageKey[]): Promise<DueTimes> {
+    const { rows } = await this.database.execute<Record<keyof DueTimes, string | null>>(sql`
+      SELECT
+        (SELECT min(next_run_at) FROM messages WHERE ${isStartable(excludedKeys)}) AS "startAt",
+        (SELECT min(${userClaimAt}) FROM users WHERE next_due_at IS NOT NULL) AS "claimAt",
+        least(
+          (SELECT min(lease_expires_at) FROM deliveries),
+          (SELECT min(next_due_at) FROM users) + ${SEND_WINDOW_MS + 1} * interval '1 millisecond'
+        ) AS "staleAt"`);
+    const parseTime = (value?: string | null) => (value ? Date.parse(value) : Infinity);
+    return {
+      startAt: parseTime(rows[0]?.startAt),
+      claimAt: parseTime(rows[0]?.claimAt),
+      staleAt: parseTime(rows[0]?.staleAt),
+    };
+  }
+
+  /**
+   * Leases the earliest due delivery of up to `limit` users and moves each user's `next_send_at`
+   * past the lease. The scan is over users, so its cost is independent of their queue lengths.
+   */
+  async claimDueDeliveries(options: {
+    currentTime: Date;
+    leaseExpiresAt: Date;
+    limit: number;
+  }): Promise<ClaimedDelivery[]> {
+    const { currentTime, leaseExpiresAt, limit } = options;
+    const quotaDate = currentTime.toISOString().slice(0, 10);
+    const isClaimable = sql`state = 'queued' AND lease_expires_at IS NULL
+      AND due_at BETWEEN ${getSendWindowStart(currentTime)} AND ${currentTime}`;
+
+    // `claimed` repeats `isClaimable`, because a cancel can commit between this statement's
+    // snapshot and its lock on the user.
+    const { rows } = await this.database.execute<ClaimedDelivery>(sql`
+      WITH candidate AS (
+        SELECT delivery.id
+        FROM users
+        CROSS JOIN LATERAL (
+          SELECT id FROM deliveries
+          WHERE user_id = users.id AND ${isClaimable}
+          ORDER BY due_at
+          LIMIT 1
+        ) AS delivery
+        WHERE users.next_due_at IS NOT NULL AND ${userClaimAt} <= ${currentTime}
+        ORDER BY ${userClaimAt}
+        LIMIT ${limit}
+        FOR NO KEY UPDATE OF users SKIP LOCKED
+      ), claimed AS (
+        UPDATE deliveries SET
+          lease_expires_at = ${leaseExpiresAt},
+          reference = gen_random_uuid(),
+          attempt_count = attempt_count + 1,
+          attempted_at = ${currentTime},
+          error = NULL,
+          provider_id = NULL,
+          receipt_status = NULL
+        FROM candidate
+        WHERE deliveries.id = candidate.id AND ${isClaimable}
+        RETURNING user_id, phone_e164, text, reference, lease_expires_at
+      )
+      UPDATE users SET
+        next_send_at = claimed.lease_expires_at + make_interval(secs => send_delay_sec),
+        quota_count = CASE WHEN quota_date = ${quotaDate} THEN quota_count + 1 ELSE 1 END,
+        quota_date = ${quotaDate}
+      FROM claimed
+      WHERE users.id = claimed.user_id
+      RETURNING users.id AS "userId",
+        claimed.phone_e164 AS "phoneE164",
+        claimed.text,
+        claimed.reference,
+        EXISTS (SELECT FROM opt_outs WHERE phone_e164 = claimed.phone_e164) AS "isOptedOut",
+        quota_count AS "quotaCount",
+        next_send_at AS "reservedUntil"`);
+    return rows;
+  }
+
+  /** Locks those of `userIds` that are not locked and returns the ids that are locked elsewhere. */
+  async tryLockUsers(transaction: Transaction, userIds: string[]): Promise<Set<string>> {
+    const { rows } = await transaction.execute<{ id: string }>(sql`
+      WITH locked AS (
+        SELECT id FROM users WHERE id = ANY(${sql.param(userIds)}) FOR NO KEY UPDATE SKIP LOCKED
+      )
+      SELECT id FROM users WHERE id = ANY(${sql.param(userIds)})
+      EXCEPT SELECT id FROM locked`);
+    return new Set(rows.map((row) => row.id));
+  }
+
+  /**
+   * Starts each user's delay at `finishedAt`. The comparison with `reservedUntil` makes a repeated
+   * release, or one that follows a later claim, a no-op.
+   */
+  async releaseUsers(transaction: Transaction, releases: UserRelease[]): Promise<void> {
+    const releaseRows = unnestRows('release', releases, {
+      userId: 'text',
+      reservedUntil: 'timestamptz',
+      finishedAt: 'timestamptz',
+      isAttempted: 'boolean',
+      isPossiblySent: 'boolean',
+    });
+    await transaction.execute(sql`
+      UPDATE users SET
+        next_send_at = release."finishedAt"
+          + make_interval(secs => CASE WHEN release."isAttempted" THEN send_delay_sec ELSE 0 END),
+        quota_count = quota_count - CASE WHEN release."isPossiblySent" THEN 0 ELSE 1 END
+      FROM ${releaseRows}
+      WHERE id = release."userId" AND next_send_at = release."reservedUntil"`);
+  }
+
+  async lockUsersWithStaleDeliveries(
+    transaction: Transaction,
+    currentTime: Date,
+    limit: number,
+  ): Promise<string[]> {
+    const { rows } = await transaction.execute<{ id: string }>(sql`
+      SELECT id FROM users
+      WHERE next_due_at < ${getSendWindowStart(currentTime)}
+        OR id = ANY(ARRAY(SELECT user_id FROM deliveries WHERE lease_expires_at <= ${currentTime}))
+      LIMIT ${limit}
+      FOR NO KEY UPDATE SKIP LOCKED`);
+    return rows.map((row) => row.id);
+  }
+
+  /** Fails the deliveries whose lease or send window has expired and returns their messages. */
+  async failStaleDeliveries(
+    transaction: Transaction,
+    userIds: string[],
+    currentTime: Date,
+  ): Promise<MessageKey[]> {
+    const { rows } = await transaction.execute<MessageKey>(sql`
+      WITH lease_expired AS (
+        UPDATE deliveries SET state = 'failed', error = 'outcome_unknown', lease_expires_at = NULL
+        WHERE user_id = ANY(${sql.param(userIds)}) AND lease_expires_at <= ${currentTime}
+        RETURNING user_id, message_id
+      ), window_expired AS (
+        UPDATE deliveries SET state = 'failed', error = 'send_window_exceeded'
+        WHERE user_id = ANY(${sql.param(userIds)})
+          AND state = 'queued'
+          AND lease_expires_at IS NULL
+          AND due_at < ${getSendWindowStart(currentTime)}
+        RETURNING user_id, message_id
+      )
+      SELECT user_id AS "userId", message_id AS "messageId" FROM lease_expired
+      UNION SELECT user_id, message_id FROM window_expired`);
+    return rows;
+  }
+}
