@@ -1,8 +1,10 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { ThrottlerGuard } from '@nestjs/throttler';
 import { AuthModule } from './auth/auth.module.js';
 import { SessionGuard } from './auth/session.guard.js';
 import { ApiExceptionFilter } from './common/errors/api-exception.filter.js';
+import { RateLimitModule } from './common/rate-limit.module.js';
 import { ZodValidationPipe } from './common/zod-validation.pipe.js';
 import type { Config } from './config/config.js';
 import { DatabaseModule } from './database/database.module.js';
@@ -13,11 +15,21 @@ import { SchedulerModule } from './scheduler/scheduler.module.js';
 import { SmsModule } from './sms/sms.module.js';
 
 @Module({
-  imports: [DatabaseModule, AuthModule, HealthModule, DeliveriesModule, SchedulerModule, SmsModule],
+  imports: [
+    DatabaseModule,
+    RateLimitModule,
+    AuthModule,
+    HealthModule,
+    DeliveriesModule,
+    SchedulerModule,
+    SmsModule,
+  ],
   providers: [
     { provide: APP_FILTER, useClass: ApiExceptionFilter },
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_GUARD, useClass: SessionGuard },
+    // Guards run in order, and the rate limit depends on the session.
+    { provide: APP_GUARD, useClass: ThrottlerGuard },
   ],
 })
 export class AppModule {

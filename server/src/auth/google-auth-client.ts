@@ -1,24 +1,21 @@
-export interface GoogleIdentity {
-  /** The `sub` claim: the account's permanent id. */
-  subject: string;
-  email: string;
-  isEmailVerified: boolean;
-  name: string;
-}
-
 export interface GoogleGrant {
-  subject: string;
   /** Google returns a refresh token only on the first exchange of a grant. */
   refreshToken: string | null;
   hasSpreadsheetScope: boolean;
 }
 
-/**
- * Each method throws an `ApiError`: `invalid_google_token` when Google refuses the credential, and
- * `google_unavailable` when it cannot be reached.
- */
+export interface GoogleAccount {
+  /** The `sub` claim: the account's permanent id. */
+  subject: string;
+  email: string;
+  isEmailVerified: boolean;
+  name: string;
+  /** Null when the sign-in had no usable authorization code. */
+  grant: GoogleGrant | null;
+}
+
 export abstract class GoogleAuthClient {
-  abstract verifyIdToken(idToken: string): Promise<GoogleIdentity>;
-  abstract exchangeAuthCode(serverAuthCode: string): Promise<GoogleGrant>;
+  /** Throws an `ApiError` with the code `invalid_google_token` or `google_unavailable`. */
+  abstract verifySignIn(idToken: string, serverAuthCode: string | null): Promise<GoogleAccount>;
   abstract revokeGrant(refreshToken: string): Promise<void>;
 }

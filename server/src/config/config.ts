@@ -13,6 +13,10 @@ export abstract class Config {
   /** Lowercase addresses, `@domain` entries or `*`. */
   abstract readonly allowedEmails: string[];
   abstract readonly tokenEncryptionKey: Buffer;
+  /** Maximum number of requests per user and minute, in this process. */
+  abstract readonly userRateLimit: number;
+  /** Maximum number of sign-in requests per IP address and minute, in this process. */
+  abstract readonly signInRateLimit: number;
   /** Maximum number of `SmsSender.send` calls in flight in this process. */
   abstract readonly sendConcurrency: number;
   /** A `SmsSender.send` call that has not settled after this time has an unknown outcome. */
@@ -62,6 +66,8 @@ export const configSchema = databaseEnvironmentSchema
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     ALLOWED_EMAILS: createListSchema(allowedEmailSchema),
     TOKEN_ENCRYPTION_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits'),
+    USER_RATE_LIMIT: positiveIntegerSchema.default(2000),
+    SIGN_IN_RATE_LIMIT: positiveIntegerSchema.default(30),
     // Kannel refuses concurrent sends when its queue is disabled; see docs/kannel.md.
     SEND_CONCURRENCY: positiveIntegerSchema.default(1),
     SEND_TIMEOUT_MS: positiveIntegerSchema.default(30_000),
@@ -77,6 +83,8 @@ export const configSchema = databaseEnvironmentSchema
     logLevel: variables.LOG_LEVEL,
     allowedEmails: variables.ALLOWED_EMAILS,
     tokenEncryptionKey: Buffer.from(variables.TOKEN_ENCRYPTION_KEY, 'hex'),
+    userRateLimit: variables.USER_RATE_LIMIT,
+    signInRateLimit: variables.SIGN_IN_RATE_LIMIT,
     sendConcurrency: variables.SEND_CONCURRENCY,
     sendTimeoutMs: variables.SEND_TIMEOUT_MS,
     dailySmsLimit: variables.DAILY_SMS_LIMIT,

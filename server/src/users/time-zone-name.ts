@@ -1,0 +1,14 @@
+const NAME_PATTERN = /^[A-Z][\w+/-]{0,63}$/;
+
+/** Accepts IANA names only. A fixed offset such as `+05:00` would not follow daylight saving time. */
+export function isTimeZoneName(timeZone: string): boolean {
+  if (!NAME_PATTERN.test(timeZone)) {
+    return false;
+  }
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,60 @@
+import { Injectable } from '@nestjs/common';
+import type { GoogleAccount } from '../auth/google-auth-client.js';
+import { Clock } from '../common/clock.js';
+import { createValidationError } from '../common/errors/api-error.js';
+import { Database } from '../database/database.js';
+import type { UserRow } from '../database/schema/users.js';
+import { MAX_NAME_LENGTH } from '../rules/limits.js';
+import { getPhoneRegion, normalizePhoneNumber } from '../rules/phone-number.js';
+import { GoogleGrantsService } from './google-grants.service.js';
+import type { UpdateProfileRequest } from './users.dto.js';
+import { UsersRepository } from './users.repository.js';
+
+@Injectable()
+export class UsersService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly googleGrantsService: GoogleGrantsService,
+    private readonly usersRepository: UsersRepository,
+  ) {}
+
+  /** Creates the user on the first sign-in. A later sign-in keeps the profile. */
+  async saveGoogleAccount(account: GoogleAccount): Promise<UserRow> {
+    const user = await this.usersRepository.upsertUser({
+      id: account.subject,
+      email: account.email,
+      displayName: account.name.length <= MAX_NAME_LENGTH ? account.name : '',
+      createdAt: this.clock.getCurrentTime(),
+    });
+    return account.grant ? this.googleGrantsService.saveGrant(user, account.grant) : user;
+  }
+
+  updateProfile(userId: string, request: UpdateProfileRequest): Promise<UserRow> {
+    return this.database.transaction(async (transaction) => {
+      const user = await this.usersRepository.lockUser(transaction, userId);
+      const phoneE164 =
+        request.phoneE164 === undefined
+          ? user.phoneE164
+          : parseOwnPhoneNumber(request.phoneE164, user);
+      return this.usersRepository.updateUser(userId, { ...request, phoneE164 }, transaction);
+    });
+  }
+
+  async deleteAccount(user: UserRow): Promise<void> {
+    await this.usersRepository.deleteUser(user.id);
+    await this.googleGrantsService.revokeGrant(user);
+  }
+}
+
+/** A national number is read in the region of the number that it replaces. */
+function parseOwnPhoneNumber(input: string, user: UserRow): string {
+  const region = user.phoneE164 === null ? undefined : getPhoneRegion(user.phoneE164);
+  const result = normalizePhoneNumber(input, region);
+  if (!result.isValid) {
+    throw createValidationError([
+      { field: 'phoneE164', code: result.error, message: 'phoneE164 must be a valid phone number' },
+    ]);
+  }
+  return result.phoneE164;
+}
