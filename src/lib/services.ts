@@ -27,13 +27,15 @@ export type DateTimePickerProps = {
   onClose: () => void;
 };
 
-/** What the app needs from the device. The entry point passes the implementations to AppRoot. */
-export type AppServices = {
-  googleAuth: GoogleAuth;
+/** The services that the operating system provides. */
+export type PlatformServices = {
   tokenStorage: TokenStorage;
   storage: MMKV;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };
+
+/** Everything that an entry point passes to AppRoot. */
+export type AppServices = PlatformServices & { apiUrl: string; googleAuth: GoogleAuth };
 
 export const ServicesContext = createContext<AppServices | null>(null);
 

@@ -1,3 +1,4 @@
+export * from './app-mark';
 export * from './avatar';
 export * from './badge';
 export * from './banner';
@@ -17,6 +18,7 @@ export * from './icon-tile';
 export * from './illustration';
 export * from './list';
 export * from './list-row';
+export * from './navigation-theme';
 export * from './option-row';
 export * from './phone-field';
 export * from './picker-sheet';

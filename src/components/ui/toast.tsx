@@ -32,10 +32,10 @@ function Toast({ message }: MessageComponentProps) {
   const isError = message.type === 'danger';
 
   return (
-    <View className="items-center px-5" style={{ paddingTop: insets.top + 8 }}>
+    <View className="px-4" style={{ paddingTop: Math.max(insets.top, 8) }}>
       <View
         role="status"
-        className="max-w-full flex-row items-center gap-2 rounded-2xl border border-border bg-selected px-4 py-3 shadow-lg"
+        className="min-h-[52px] flex-row items-center gap-2.5 rounded-2xl border border-border bg-selected px-4 py-3 shadow-lg"
       >
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}

@@ -1,0 +1,15 @@
+import { Platform } from 'react-native';
+
+import type { PlatformServices } from '@/lib/services';
+
+import { AndroidDateTimePicker } from './android-date-time-picker';
+import { IosDateTimePicker } from './ios-date-time-picker';
+import { openEncryptedStorage, secureTokenStorage } from './storage';
+
+export function createPlatformServices(): PlatformServices {
+  return {
+    tokenStorage: secureTokenStorage,
+    storage: openEncryptedStorage(),
+    DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
+  };
+}
