@@ -52,6 +52,7 @@ CREATE TABLE "groups" (
 	"user_id" text NOT NULL,
 	"id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"sort_key" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "groups_user_id_id_pk" PRIMARY KEY("user_id","id")
@@ -68,6 +69,13 @@ CREATE TABLE "message_recipients" (
 	CONSTRAINT "message_recipients_user_id_message_id_phone_e164_pk" PRIMARY KEY("user_id","message_id","phone_e164")
 );
 --> statement-breakpoint
+CREATE TABLE "message_search_texts" (
+	"user_id" text NOT NULL,
+	"message_id" uuid NOT NULL,
+	"search_text" text NOT NULL,
+	CONSTRAINT "message_search_texts_user_id_message_id_pk" PRIMARY KEY("user_id","message_id")
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"user_id" text NOT NULL,
 	"id" uuid NOT NULL,
@@ -80,7 +88,6 @@ CREATE TABLE "messages" (
 	"next_run_at" timestamp (3) with time zone,
 	"state" "message_state" DEFAULT 'scheduled' NOT NULL,
 	"latest_occurrence_at" timestamp (3) with time zone,
-	"search_text" text DEFAULT '' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "messages_user_id_id_pk" PRIMARY KEY("user_id","id")
@@ -95,6 +102,7 @@ CREATE TABLE "recent_contacts" (
 	"user_id" text NOT NULL,
 	"phone_e164" text NOT NULL,
 	"name" text NOT NULL,
+	"position" integer NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "recent_contacts_user_id_phone_e164_pk" PRIMARY KEY("user_id","phone_e164")
 );
@@ -110,6 +118,8 @@ CREATE TABLE "templates" (
 	"id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "templates_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -139,6 +149,7 @@ ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_message_fk" FOREIGN KEY ("us
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_fk" FOREIGN KEY ("user_id","group_id") REFERENCES "public"."groups"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_recipients" ADD CONSTRAINT "message_recipients_message_fk" FOREIGN KEY ("user_id","message_id") REFERENCES "public"."messages"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_search_texts" ADD CONSTRAINT "message_search_texts_message_fk" FOREIGN KEY ("user_id","message_id") REFERENCES "public"."messages"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recent_contacts" ADD CONSTRAINT "recent_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -148,7 +159,14 @@ CREATE INDEX "deliveries_queued_idx" ON "deliveries" USING btree ("user_id","due
 CREATE INDEX "deliveries_lease_idx" ON "deliveries" USING btree ("lease_expires_at") WHERE lease_expires_at IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "deliveries_reference_idx" ON "deliveries" USING btree ("reference") WHERE reference IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "deliveries_failure_idx" ON "deliveries" USING btree ("user_id","message_id","occurrence_at") WHERE state = 'failed' AND error <> 'cancelled' AND acknowledged_at IS NULL;--> statement-breakpoint
+CREATE INDEX "groups_sort_idx" ON "groups" USING btree ("user_id","sort_key","id");--> statement-breakpoint
+CREATE INDEX "message_search_texts_trigram_idx" ON "message_search_texts" USING gin ("user_id","search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "messages_due_idx" ON "messages" USING btree ("next_run_at") WHERE "messages"."next_run_at" is not null;--> statement-breakpoint
+CREATE INDEX "messages_upcoming_idx" ON "messages" USING btree ("user_id",(case when "state" = 'sending' then "latest_occurrence_at" else "next_run_at" end),"id") WHERE "messages"."state" in ('scheduled', 'sending');--> statement-breakpoint
+CREATE INDEX "messages_sent_idx" ON "messages" USING btree ("user_id","latest_occurrence_at","id") WHERE "messages"."latest_occurrence_at" is not null and ("messages"."state" in ('sent', 'partial', 'scheduled') or ("messages"."state" = 'sending' and "messages"."repeat" <> 'none'));--> statement-breakpoint
+CREATE INDEX "messages_cancelled_or_failed_idx" ON "messages" USING btree ("user_id",coalesce("latest_occurrence_at", "send_at"),"id") WHERE "messages"."state" in ('cancelled', 'failed');--> statement-breakpoint
+CREATE INDEX "messages_all_idx" ON "messages" USING btree ("user_id","created_at","id") WHERE true;--> statement-breakpoint
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "templates_sort_idx" ON "templates" USING btree ("user_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "users_claim_at_idx" ON "users" USING btree (greatest(next_due_at, next_send_at)) WHERE next_due_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "users_next_due_at_idx" ON "users" USING btree ("next_due_at") WHERE next_due_at IS NOT NULL;

@@ -9,10 +9,13 @@ import { ZodValidationPipe } from './common/zod-validation.pipe.js';
 import type { Config } from './config/config.js';
 import { DatabaseModule } from './database/database.module.js';
 import { DeliveriesModule } from './deliveries/deliveries.module.js';
+import { GroupsModule } from './groups/groups.module.js';
 import { HealthModule } from './health/health.module.js';
+import { MessagesModule } from './messages/messages.module.js';
 import { type Ports, PortsModule } from './ports.module.js';
 import { SchedulerModule } from './scheduler/scheduler.module.js';
 import { SmsModule } from './sms/sms.module.js';
+import { TemplatesModule } from './templates/templates.module.js';
 
 @Module({
   imports: [
@@ -20,6 +23,9 @@ import { SmsModule } from './sms/sms.module.js';
     RateLimitModule,
     AuthModule,
     HealthModule,
+    MessagesModule,
+    GroupsModule,
+    TemplatesModule,
     DeliveriesModule,
     SchedulerModule,
     SmsModule,

@@ -1,20 +1,11 @@
+import type { FieldError } from '../common/errors/api-error.js';
 import { MIN_SCHEDULE_LEAD_MS } from '../rules/limits.js';
 import { findMissingPlaceholderFields } from '../rules/sms-text.js';
 import type { ScheduleEdit } from './schedule-edit.js';
 
-interface FieldError {
-  field: string;
-  message: string;
-  code:
-    | 'send_at_passed'
-    | 'send_at_too_soon'
-    | 'repeat_until_before_send_at'
-    | 'placeholder_field_missing';
-}
-
 type MessageText = Parameters<typeof findMissingPlaceholderFields>[0];
 
-export interface WriteTimes {
+interface WriteTimes {
   /** When the user saved, which precedes `currentTime` for a write that was queued offline. */
   savedAt: Date;
   currentTime: Date;
@@ -41,7 +32,7 @@ function validatePlaceholders(message: MessageText): FieldError[] {
 }
 
 function validateSendAt(sendAt: Date, { savedAt, currentTime }: WriteTimes): FieldError[] {
-  const requirement = `sendAt must be at least ${String(MIN_SCHEDULE_LEAD_MS / 1000)} seconds in the future`;
+  const requirement = `sendAt must be at least ${MIN_SCHEDULE_LEAD_MS / 1000} seconds in the future`;
   if (sendAt <= currentTime) {
     const message = `${requirement}; ${sendAt.toISOString()} has passed`;
     return [{ field: 'sendAt', code: 'send_at_passed', message }];

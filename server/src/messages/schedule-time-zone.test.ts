@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildSchedule } from '../../test/factories/schedule.js';
 import { moveScheduleToTimeZone } from './schedule-time-zone.js';
-import { computeNextRunAt } from './schedule.js';
+import { listNextOccurrences } from './schedule.js';
 
 describe('moveScheduleToTimeZone', () => {
   const dailyInMadrid = {
@@ -62,9 +62,10 @@ describe('moveScheduleToTimeZone', () => {
 
     const moved = moveScheduleToTimeZone(schedule, timeZone, new Date('2027-03-01T00:00Z'));
 
-    expect(computeNextRunAt({ ...schedule, ...moved, timeZone }, moved.nextRunAt)).toEqual(
+    expect(listNextOccurrences({ ...schedule, ...moved, timeZone }, moved.nextRunAt, 2)).toEqual([
+      new Date('2027-03-14T03:30-04:00'),
       new Date('2027-03-21T02:30-04:00'),
-    );
+    ]);
   });
 
   it('keeps the instant of a one-off', () => {

@@ -6,12 +6,12 @@ import { PERIOD_UNITS, type Schedule, toInstant, toLocalDateTime } from './sched
  * prevents a day from being sent twice. A one-off keeps its instant.
  */
 export function moveScheduleToTimeZone(
-  schedule: Schedule & { nextRunAt: Date },
+  schedule: Schedule & { nextRunAt: Date | null },
   newTimeZone: string,
   currentTime: Date,
-): { sendAt: Date; nextRunAt: Date } {
+): { sendAt: Date; nextRunAt: Date | null } {
   const { sendAt, nextRunAt, repeat, timeZone } = schedule;
-  if (repeat === 'none') return { sendAt, nextRunAt };
+  if (repeat === 'none' || nextRunAt === null) return { sendAt, nextRunAt };
 
   const start = toLocalDateTime(sendAt, timeZone);
   const nextLocalTime = floorToTimeOfDay(toLocalDateTime(nextRunAt, timeZone), start.toPlainTime());

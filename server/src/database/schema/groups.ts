@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from './columns.js';
 import { createUserIdColumn } from './users.js';
 
@@ -8,10 +8,15 @@ export const groups = pgTable(
     userId: createUserIdColumn(),
     id: uuid('id').notNull(),
     name: text('name').notNull(),
+    /** `name` without letter case and accents. */
+    sortKey: text('sort_key').notNull(),
     createdAt: createInstantColumn('created_at').notNull(),
     updatedAt: createInstantColumn('updated_at').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('groups_sort_idx').on(table.userId, table.sortKey, table.id),
+  ],
 );
 
 export type GroupRow = typeof groups.$inferSelect;

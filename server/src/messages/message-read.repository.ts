@@ -1,0 +1,155 @@
+import { Injectable } from '@nestjs/common';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  exists,
+  getTableColumns,
+  isNotNull,
+  ne,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import { ApiError } from '../common/errors/api-error.js';
+import { buildSearchCondition } from '../common/text-search.js';
+import { Database, type Executor } from '../database/database.js';
+import { messageRecipients } from '../database/schema/message-recipients.js';
+import { messageSearchTexts } from '../database/schema/message-search-texts.js';
+import { defineMessageLists, type MessageRow, messages } from '../database/schema/messages.js';
+import type { ListMessagesQuery, Recipient } from './messages.dto.js';
+
+export type MessageSummaryRow = MessageRow & { firstRecipient: Recipient; recipientCount: number };
+export type MessageDetailRow = MessageSummaryRow & { recipients: Recipient[] };
+
+const MESSAGE_LISTS = defineMessageLists(messages);
+
+const isRecipientOfMessage = and(
+  eq(messageRecipients.userId, messages.userId),
+  eq(messageRecipients.messageId, messages.id),
+);
+const fromRecipients = sql`from ${messageRecipients} where ${isRecipientOfMessage}`;
+const recipientJson = sql`json_build_object(
+  'id', ${messageRecipients.id},
+  'name', ${messageRecipients.name},
+  'phoneE164', ${messageRecipients.phoneE164},
+  'sourceGroupId', ${messageRecipients.sourceGroupId})`;
+
+const summaryColumns = {
+  ...getTableColumns(messages),
+  firstRecipient: sql<Recipient>`(select ${recipientJson} ${fromRecipients} and ${messageRecipients.position} = 0)`,
+  recipientCount: sql<number>`(select count(*)::int ${fromRecipients})`,
+};
+const detailColumns = {
+  ...summaryColumns,
+  recipients: sql<
+    Recipient[]
+  >`(select json_agg(${recipientJson} order by ${messageRecipients.position}) ${fromRecipients})`,
+};
+
+@Injectable()
+export class MessageReadRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns up to `limit + 1` rows, so that the caller can tell whether a page follows. */
+  listMessages(
+    userId: string,
+    { filter, search, cursor, limit }: ListMessagesQuery,
+  ): Promise<(MessageSummaryRow & { sortTime: Date })[]> {
+    const { condition, sortTime, isAscending } = MESSAGE_LISTS[filter ?? 'all'];
+    const [sortBy, comparison] = isAscending ? [asc, sql`>`] : [desc, sql`<`];
+    const isAfterCursor =
+      cursor && sql`(${sortTime}, ${messages.id}) ${comparison} (${cursor[0]}, ${cursor[1]})`;
+
+    return this.database
+      .select({ ...summaryColumns, sortTime: sql`${sortTime}`.mapWith(messages.sendAt) })
+      .from(messages)
+      .where(
+        and(
+          eq(messages.userId, userId),
+          condition,
+          isAfterCursor,
+          this.buildSearchFilter(userId, search),
+        ),
+      )
+      .orderBy(sortBy(sortTime), sortBy(messages.id))
+      .limit(limit + 1);
+  }
+
+  async findMessage(
+    executor: Executor,
+    userId: string,
+    id: string,
+  ): Promise<MessageDetailRow | undefined> {
+    const [message] = await executor
+      .select(detailColumns)
+      .from(messages)
+      .where(and(eq(messages.userId, userId), eq(messages.id, id)));
+    return message;
+  }
+
+  async getMessage(executor: Executor, userId: string, id: string): Promise<MessageDetailRow> {
+    const message = await this.findMessage(executor, userId, id);
+    if (!message) {
+      throw new ApiError('not_found', `Message ${id} does not exist`);
+    }
+    return message;
+  }
+
+  listRunningRepeats(executor: Executor, userId: string): Promise<MessageRow[]> {
+    return executor
+      .select()
+      .from(messages)
+      .where(
+        and(
+          eq(messages.userId, userId),
+          ne(messages.repeat, 'none'),
+          isNotNull(messages.nextRunAt),
+        ),
+      );
+  }
+
+  listScheduledFromGroup(
+    executor: Executor,
+    userId: string,
+    groupId: string,
+  ): Promise<MessageDetailRow[]> {
+    return executor
+      .select(detailColumns)
+      .from(messages)
+      .where(this.buildGroupFilter(userId, groupId))
+      .orderBy(messages.nextRunAt, messages.id);
+  }
+
+  countScheduledFromGroup(userId: string, groupId: string): Promise<number> {
+    return this.database.$count(messages, this.buildGroupFilter(userId, groupId));
+  }
+
+  /** Includes a repeat that is sending, because its later occurrences are still scheduled. */
+  private buildGroupFilter(userId: string, groupId: string): SQL | undefined {
+    return and(
+      eq(messages.userId, userId),
+      MESSAGE_LISTS.upcoming.condition,
+      isNotNull(messages.nextRunAt),
+      exists(sql`(select ${fromRecipients} and ${eq(messageRecipients.sourceGroupId, groupId)})`),
+    );
+  }
+
+  private buildSearchFilter(userId: string, search: string | undefined): SQL | undefined {
+    const matchesSearch = buildSearchCondition(messageSearchTexts.searchText, search);
+    if (!matchesSearch) return undefined;
+
+    return exists(
+      this.database
+        .select({ messageId: messageSearchTexts.messageId })
+        .from(messageSearchTexts)
+        .where(
+          and(
+            eq(messageSearchTexts.userId, userId),
+            eq(messageSearchTexts.messageId, messages.id),
+            matchesSearch,
+          ),
+        ),
+    );
+  }
+}

@@ -1,0 +1,25 @@
+import { Module } from '@nestjs/common';
+import { DeliveriesModule } from '../deliveries/deliveries.module.js';
+import { RecentsModule } from '../recents/recents.module.js';
+import { MessageActionsService } from './message-actions.service.js';
+import { MessageBulkEditService } from './message-bulk-edit.service.js';
+import { MessageEditService } from './message-edit.service.js';
+import { MessageQueryService } from './message-query.service.js';
+import { MessageReadRepository } from './message-read.repository.js';
+import { MessageWriteRepository } from './message-write.repository.js';
+import { MessagesController } from './messages.controller.js';
+
+@Module({
+  imports: [DeliveriesModule, RecentsModule],
+  controllers: [MessagesController],
+  providers: [
+    MessageActionsService,
+    MessageBulkEditService,
+    MessageEditService,
+    MessageQueryService,
+    MessageReadRepository,
+    MessageWriteRepository,
+  ],
+  exports: [MessageBulkEditService, MessageReadRepository, MessageWriteRepository],
+})
+export class MessagesModule {}
