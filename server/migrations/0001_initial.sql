@@ -1,3 +1,4 @@
+CREATE TYPE "public"."backup_run_error" AS ENUM('reauth_required', 'google_unavailable', 'backup_not_found', 'too_many_rows', 'internal_error');--> statement-breakpoint
 CREATE TYPE "public"."backup_run_kind" AS ENUM('backup', 'restore', 'contacts');--> statement-breakpoint
 CREATE TYPE "public"."backup_run_status" AS ENUM('ok', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."delivery_error" AS ENUM('gateway_unavailable', 'gateway_rejected', 'undelivered', 'outcome_unknown', 'send_window_exceeded', 'opted_out', 'quota_exceeded', 'cancelled');--> statement-breakpoint
@@ -5,14 +6,22 @@ CREATE TYPE "public"."delivery_state" AS ENUM('queued', 'sent', 'delivered', 'fa
 CREATE TYPE "public"."receipt_status" AS ENUM('accepted', 'delivered', 'undelivered', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."message_state" AS ENUM('scheduled', 'sending', 'sent', 'partial', 'failed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."repeat" AS ENUM('none', 'daily', 'weekdays', 'weekly', 'monthly', 'yearly');--> statement-breakpoint
+CREATE TABLE "backup_leases" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"token" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "backup_runs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" text NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "backup_runs_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"kind" "backup_run_kind" NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"rows" integer NOT NULL,
 	"rejected" integer NOT NULL,
-	"status" "backup_run_status" NOT NULL
+	"status" "backup_run_status" NOT NULL,
+	"error_code" "backup_run_error"
 );
 --> statement-breakpoint
 CREATE TABLE "deliveries" (
@@ -144,6 +153,7 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "backup_leases" ADD CONSTRAINT "backup_leases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "backup_runs" ADD CONSTRAINT "backup_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_message_fk" FOREIGN KEY ("user_id","message_id") REFERENCES "public"."messages"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_fk" FOREIGN KEY ("user_id","group_id") REFERENCES "public"."groups"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -154,7 +164,7 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "recent_contacts" ADD CONSTRAINT "recent_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "backup_runs_user_idx" ON "backup_runs" USING btree ("user_id","at");--> statement-breakpoint
+CREATE INDEX "backup_runs_user_idx" ON "backup_runs" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "deliveries_queued_idx" ON "deliveries" USING btree ("user_id","due_at","message_id") WHERE state = 'queued';--> statement-breakpoint
 CREATE INDEX "deliveries_lease_idx" ON "deliveries" USING btree ("lease_expires_at") WHERE lease_expires_at IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "deliveries_reference_idx" ON "deliveries" USING btree ("reference") WHERE reference IS NOT NULL;--> statement-breakpoint

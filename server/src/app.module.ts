@@ -3,6 +3,7 @@ import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { ThrottlerGuard } from '@nestjs/throttler';
 import { AuthModule } from './auth/auth.module.js';
 import { SessionGuard } from './auth/session.guard.js';
+import { BackupModule } from './backup/backup.module.js';
 import { ApiExceptionFilter } from './common/errors/api-exception.filter.js';
 import { RateLimitModule } from './common/rate-limit.module.js';
 import { ZodValidationPipe } from './common/zod-validation.pipe.js';
@@ -22,6 +23,7 @@ import { TemplatesModule } from './templates/templates.module.js';
     DatabaseModule,
     RateLimitModule,
     AuthModule,
+    BackupModule,
     HealthModule,
     MessagesModule,
     GroupsModule,

@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { GoogleAuthClient } from './auth/google-auth-client.js';
+import { SheetStore } from './backup/sheet/sheet-store.js';
 import { Clock } from './common/clock.js';
 import { Config } from './config/config.js';
 import { SmsSender } from './sms/sms-sender.js';
@@ -8,6 +9,7 @@ import { SmsSender } from './sms/sms-sender.js';
 export interface Ports {
   clock: Clock;
   googleAuthClient: GoogleAuthClient;
+  sheetStore: SheetStore;
   smsSender: SmsSender;
 }
 
@@ -19,6 +21,7 @@ export class PortsModule {
       { provide: Config, useValue: config },
       { provide: Clock, useValue: ports.clock },
       { provide: GoogleAuthClient, useValue: ports.googleAuthClient },
+      { provide: SheetStore, useValue: ports.sheetStore },
       { provide: SmsSender, useValue: ports.smsSender },
     ];
     return { module: PortsModule, global: true, providers, exports: providers };

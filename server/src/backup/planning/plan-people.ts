@@ -1,0 +1,113 @@
+import { personNameSchema } from '../../people/people.dto.js';
+import { parsePhoneCell } from '../parsing/phone-cell.js';
+import { type CellResult, combineCellResults, type RowResult } from '../parsing/rejection.js';
+import { isUuid, type Table, type TableRow } from '../parsing/table.js';
+import { normalizeCellText, parseTextCell } from '../parsing/text-cell.js';
+import type { CellValue } from '../sheet/sheet-format.js';
+import { mergePeople, type PersonChange } from './merge-people.js';
+import { getParentColumn, type Parent, type Person } from './parents.js';
+import {
+  diffFields,
+  type PlanContext,
+  type PlannedRow,
+  planRows,
+  type RowOutcome,
+  UNCHANGED,
+} from './planned-row.js';
+
+/** The plan for Messages and Recipients, or for Groups and Members. */
+export interface ParentPlan<Entity> {
+  parentRows: PlannedRow<Entity>[];
+  personRows: PlannedRow<PersonChange>[];
+  /** The records to save, each with its complete list of people. */
+  records: Entity[];
+}
+
+export async function planPeople(
+  table: Table,
+  parents: ReadonlyMap<string, Parent>,
+  findParent: (cells: TableRow['cells']) => RowResult<Parent>,
+  context: PlanContext,
+): ReturnType<typeof mergePeople> {
+  const storedById = new Map<string, PersonChange>();
+  for (const parent of parents.values()) {
+    for (const person of parent.storedPeople) storedById.set(person.id, { parent, person });
+  }
+  const claimedIds = new Set(table.rows.map(({ cells }) => normalizeCellText(cells.id)));
+
+  const plannedRows = await planRows<PersonChange>(table, context, ({ id, cells }) => {
+    const { value: parent, error: parentError } = findParent(cells);
+    if (parentError) return { error: parentError };
+    const stored = storedById.get(id);
+    if (stored && stored.parent !== parent) {
+      return { error: { code: 'parent_changed', column: getParentColumn(table) } };
+    }
+
+    const { value: person, error } = parsePersonCells(id, cells, stored?.person, context);
+    if (error) return { error };
+    if (stored) return describePersonChange(parent, person, stored.person);
+
+    // A row without a known id stands for the stored person with its number, unless another does.
+    const match = parent.storedPeople.find(({ phoneE164 }) => phoneE164 === person.phoneE164);
+    if (!match || claimedIds.has(match.id)) return describePersonChange(parent, person, undefined);
+    claimedIds.add(match.id);
+    return describePersonChange(parent, { ...match, name: person.name || match.name }, match);
+  });
+  return mergePeople(plannedRows, getParentColumn(table));
+}
+
+function parsePersonCells(
+  id: string,
+  cells: TableRow['cells'],
+  stored: Person | undefined,
+  { region }: PlanContext,
+): RowResult<Person> {
+  const { value: values, error } = combineCellResults({
+    // A stored number stays valid even if the numbering plan has changed since it was saved.
+    phone:
+      stored && cells.phone === stored.phoneE164
+        ? { value: stored.phoneE164 }
+        : parsePhoneCell(cells.phone, region),
+    name: parseTextCell(cells.name, personNameSchema, stored?.name),
+    sourceGroupId: parseSourceGroupCell(cells.sourceGroupId, stored?.sourceGroupId ?? null),
+  });
+  if (error) return { error };
+  const { name, phone, sourceGroupId } = values;
+  return { value: { id, name, phoneE164: phone, sourceGroupId } };
+}
+
+function parseSourceGroupCell(
+  cell: CellValue | undefined,
+  storedId: string | null,
+): CellResult<string | null> {
+  if (cell === undefined) return { value: storedId };
+  const key = normalizeCellText(cell);
+  if (key === '') return { value: null };
+  return isUuid(key) ? { value: key } : { error: { code: 'invalid_source_group' } };
+}
+
+function describePersonChange(
+  parent: Parent,
+  person: Person,
+  stored: Person | undefined,
+): RowOutcome<PersonChange> {
+  const fields = diffFields(stored && getFieldValues(stored), getFieldValues(person));
+  if (fields.length === 0) return UNCHANGED;
+  return {
+    value: {
+      storedId: stored?.id,
+      record: { parent, person },
+      label: person.name || person.phoneE164,
+      parent: {
+        recordId: parent.isNew ? null : parent.id,
+        rowNumber: parent.rowNumber,
+        label: parent.label,
+      },
+      fields,
+    },
+  };
+}
+
+function getFieldValues({ name, phoneE164, sourceGroupId = null }: Person) {
+  return { name, phone: phoneE164, sourceGroupId };
+}
