@@ -22,9 +22,10 @@ export default defineConfig({
           ...databaseTestOptions,
           name: 'integration',
           include: ['test/**/*.test.ts'],
-          exclude: ['test/kannel/**'],
+          exclude: ['test/kannel/**', 'test/faults/**'],
         },
       },
+      { test: { name: 'faults', include: ['test/faults/*.test.ts'], hookTimeout: 900_000 } },
     ],
   },
 });
