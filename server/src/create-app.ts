@@ -11,6 +11,12 @@ import { PinoLogger } from './common/logging/pino-logger.js';
 import type { Config } from './config/config.js';
 import type { Ports } from './ports.module.js';
 
+/** On every response. The app derives its clock offset from it when the phone's clock is wrong. */
+export const SERVER_TIME_HEADER = 'X-Server-Time';
+
+/** Maximum time to receive a request, sized for a contacts backup on a slow connection. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
 interface AppOptions {
   config: Config;
   ports: Ports;
@@ -27,10 +33,18 @@ export async function createApp({
 }: AppOptions): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,
     frameworkErrors: rejectMalformedUrl,
   });
-  adapter.getInstance().addHook('onRoute', applyRouteBodyLimit).addHook('onResponse', logRequest);
+  adapter
+    .getInstance()
+    .addHook('onRoute', applyRouteBodyLimit)
+    .addHook('onSend', (_request, reply, _payload, done) => {
+      void reply.header(SERVER_TIME_HEADER, ports.clock.getCurrentTime().toISOString());
+      done();
+    })
+    .addHook('onResponse', logRequest);
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.register(config, ports, entryModules),
     adapter,
