@@ -2,6 +2,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import type { PlatformServices } from '@/lib/services';
 
+import { createBrowserContactsService } from './contacts/browser-contacts-service';
 import { BrowserDateTimePicker } from './date-time-picker/browser-date-time-picker';
 
 const SESSION_TOKEN_KEY = 'sendcue-session-token';
@@ -20,6 +21,7 @@ export function createBrowserServices(): PlatformServices {
       },
     },
     storage: createMMKV({ id: 'sendcue' }),
+    contacts: createBrowserContactsService(),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -9,6 +9,7 @@ import { AppRoot } from '@/app-root';
 import type { AppServices, PlatformServices } from '@/lib/services';
 
 import { createBrowserServices } from './browser-services';
+import { ContactsPermissionPrompt } from './contacts/contacts-permission-prompt';
 import { TestAccountChooser, testAccountAuth } from './test-account-chooser';
 
 async function loadPlatformServices(): Promise<PlatformServices> {
@@ -30,6 +31,7 @@ function DevAppRoot() {
   return (
     <AppRoot services={use(servicesPromise)}>
       <TestAccountChooser />
+      <ContactsPermissionPrompt />
     </AppRoot>
   );
 }

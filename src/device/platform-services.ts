@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { PlatformServices } from '@/lib/services';
 
 import { AndroidDateTimePicker } from './android-date-time-picker';
+import { deviceContactsService } from './contacts';
 import { IosDateTimePicker } from './ios-date-time-picker';
 import { openEncryptedStorage, secureTokenStorage } from './storage';
 
@@ -10,6 +11,7 @@ export function createPlatformServices(): PlatformServices {
   return {
     tokenStorage: secureTokenStorage,
     storage: openEncryptedStorage(),
+    contacts: deviceContactsService,
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
   };
 }

@@ -1,6 +1,8 @@
 import { type ComponentType, createContext, use } from 'react';
 import type { MMKV } from 'react-native-mmkv';
 
+import type { ContactsService } from './contacts-service';
+
 export type GoogleCredential = { idToken: string; serverAuthCode: string | null };
 
 export type GoogleAuth = {
@@ -31,6 +33,7 @@ export type DateTimePickerProps = {
 export type PlatformServices = {
   tokenStorage: TokenStorage;
   storage: MMKV;
+  contacts: ContactsService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };
 
