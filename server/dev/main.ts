@@ -1,6 +1,7 @@
 import { ConsoleLogger } from '@nestjs/common';
 import { createApp, SERVER_TIME_HEADER } from '../src/create-app.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
+import { CsvSheetStore } from './csv-sheet-store.js';
 import { DevClock } from './dev-clock.js';
 import { readDevConfig } from './dev-config.js';
 import { ensureDatabaseOrExit } from './dev-database.js';
@@ -19,6 +20,7 @@ const app = await createApp({
   ports: {
     clock,
     googleAuthClient: new DevGoogleAuthClient(),
+    sheetStore: new CsvSheetStore('dev/sheets'),
     smsSender,
   },
   entryModules: [DevModule.register(clock, smsSender)],

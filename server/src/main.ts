@@ -1,4 +1,5 @@
 import { OAuthGoogleAuthClient } from './auth/google/oauth-google-auth-client.js';
+import { GoogleSheetStore } from './backup/google/google-sheet-store.js';
 import { SystemClock } from './common/clock.js';
 import { readEnvironmentOrExit } from './config/environment.js';
 import { productionSettingsSchema } from './config/production-settings.js';
@@ -13,6 +14,7 @@ const app = await createApp({
   ports: {
     clock: new SystemClock(),
     googleAuthClient: new OAuthGoogleAuthClient(googleSettings),
+    sheetStore: new GoogleSheetStore(googleSettings),
     smsSender: new KannelSmsSender(kannelSettings, config.sendTimeoutMs),
   },
   entryModules: [KannelModule.register(kannelSettings)],

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { ApiError } from '../common/errors/api-error.js';
-import { Database, type Executor, type Transaction } from '../database/database.js';
+import { Database, type Executor } from '../database/database.js';
 import { type UserRow, users } from '../database/schema/users.js';
 
 @Injectable()
@@ -21,12 +21,6 @@ export class UsersRepository {
 
   async getUser(userId: string): Promise<UserRow> {
     return requireUser(await this.database.select().from(users).where(eq(users.id, userId)));
-  }
-
-  async lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
-    return requireUser(
-      await transaction.select().from(users).where(eq(users.id, userId)).for('no key update'),
-    );
   }
 
   async updateUser(

@@ -4,6 +4,8 @@ import { Clock } from '../common/clock.js';
 import { createValidationError } from '../common/errors/api-error.js';
 import { Database } from '../database/database.js';
 import type { UserRow } from '../database/schema/users.js';
+import { runWithUserLock } from '../database/user-lock.js';
+import { MessageBulkEditService } from '../messages/message-bulk-edit.service.js';
 import { MAX_NAME_LENGTH } from '../rules/limits.js';
 import { getPhoneRegion, normalizePhoneNumber } from '../rules/phone-number.js';
 import { GoogleGrantsService } from './google-grants.service.js';
@@ -16,6 +18,7 @@ export class UsersService {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly googleGrantsService: GoogleGrantsService,
+    private readonly messageBulkEditService: MessageBulkEditService,
     private readonly usersRepository: UsersRepository,
   ) {}
 
@@ -31,12 +34,18 @@ export class UsersService {
   }
 
   updateProfile(userId: string, request: UpdateProfileRequest): Promise<UserRow> {
-    return this.database.transaction(async (transaction) => {
-      const user = await this.usersRepository.lockUser(transaction, userId);
+    return runWithUserLock(this.database, userId, async (transaction, user) => {
       const phoneE164 =
         request.phoneE164 === undefined
           ? user.phoneE164
           : parseOwnPhoneNumber(request.phoneE164, user);
+      if (request.timeZone !== undefined) {
+        await this.messageBulkEditService.moveRepeatsToTimeZone(
+          transaction,
+          user,
+          request.timeZone,
+        );
+      }
       return this.usersRepository.updateUser(userId, { ...request, phoneE164 }, transaction);
     });
   }
