@@ -50,7 +50,7 @@ export function parseTextCell<Text extends string | null>(
   }
   if (isFormulaError(text)) return { error: { code: 'formula_error' } };
 
-  const result = schema.safeParse(text);
+  const result = schema.safeParse(isBlankCell(text) ? '' : text);
   if (result.success) return { value: result.data };
 
   const [issue] = result.error.issues;

@@ -6,7 +6,7 @@ export interface TimeOfDay {
 
 const COLON_TIME = String.raw`(?<hour>\d{1,2}):(?<minute>\d{2})(?::(?<second>\d{2}(?:[.,]\d+)?))?`;
 const MERIDIEM = String.raw` ?(?<meridiem>[ap])\.? ?m\b\.?`;
-const OFFSET = String.raw`(?<sign>[+-])(?<offsetHour>\d{2}|(?<=[ct].)\d)(?::?(?<offsetMinute>\d{2}))?`;
+const OFFSET = String.raw`(?<sign>[+-])(?<offsetHour>\d{2}|(?<=[ct].)\d)(?::?(?<offsetMinute>[0-5]\d))?`;
 const ZONE = String.raw`(?: ?(?<utc>z|utc|gmt))?(?: ?${OFFSET})?`;
 
 const TIME_PATTERNS = [
@@ -22,12 +22,15 @@ const TIME_PATTERNS = [
   String.raw`(?<=^\d{8})t(?<hour>\d{2})(?<minute>\d{2})(?<second>\d{2})?${ZONE}$`,
 ].map((source) => new RegExp(source));
 
+/** `9:00-10:00` is a time range, although it also has the form of a time with an offset. */
+const TIME_RANGE_PATTERN = / \d{1,2}:\d{2}(?: ?[ap]m)? ?-[\d:]+$/;
 const MAX_OFFSET_MINUTES = 14 * 60;
 
 type TimeGroups = Partial<Record<string, string>>;
 
-/** Separates the time from the date in lowercase `text`. Returns null if the time is out of range. */
+/** Separates the time from the date in lowercase `text`. Returns null if the time is invalid. */
 export function splitTimeText(text: string): { dateText: string; time: TimeOfDay | null } | null {
+  if (TIME_RANGE_PATTERN.test(text)) return null;
   for (const pattern of TIME_PATTERNS) {
     const groups = pattern.exec(text)?.groups;
     if (!groups) continue;
