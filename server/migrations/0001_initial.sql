@@ -178,5 +178,5 @@ CREATE INDEX "messages_cancelled_or_failed_idx" ON "messages" USING btree ("user
 CREATE INDEX "messages_all_idx" ON "messages" USING btree ("user_id","created_at","id") WHERE true;--> statement-breakpoint
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "templates_sort_idx" ON "templates" USING btree ("user_id","sort_key","id");--> statement-breakpoint
-CREATE INDEX "users_claim_at_idx" ON "users" USING btree (greatest(next_due_at, next_send_at)) WHERE next_due_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "users_claim_at_idx" ON "users" USING btree ((CASE WHEN next_send_at > next_due_at THEN next_send_at ELSE next_due_at END)) WHERE (CASE WHEN next_send_at > next_due_at THEN next_send_at ELSE next_due_at END) IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "users_next_due_at_idx" ON "users" USING btree ("next_due_at") WHERE next_due_at IS NOT NULL;

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database.js';
 import { deliveries } from '../database/schema/deliveries.js';
-import { users } from '../database/schema/users.js';
 import { unnestRows } from '../database/unnest-rows.js';
 import { belongsToMessage, userNextDueAt } from './delivery-sql.js';
 import type { DeliveryAttempt } from './delivery-transitions.js';
@@ -11,14 +10,6 @@ import type { MessageKey } from './message-key.js';
 /** Every write requires `transaction` to hold the row lock of each affected user. */
 @Injectable()
 export class DeliveriesRepository {
-  async lockUser(transaction: Transaction, userId: string): Promise<void> {
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
-  }
-
   async lockUserByReference(transaction: Transaction, reference: string): Promise<void> {
     await transaction.execute(sql`
       SELECT FROM users

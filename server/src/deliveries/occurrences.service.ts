@@ -3,6 +3,7 @@ import { Clock } from '../common/clock.js';
 import { ApiError } from '../common/errors/api-error.js';
 import { buildPage } from '../common/pagination.js';
 import { Database, type Executor } from '../database/database.js';
+import { runWithUserLock } from '../database/user-lock.js';
 import {
   type FailureList,
   mapDelivery,
@@ -10,7 +11,6 @@ import {
   type OccurrencePage,
   type OccurrencePageQuery,
 } from './deliveries.dto.js';
-import { DeliveriesRepository } from './deliveries.repository.js';
 import type { MessageKey } from './message-key.js';
 import { OccurrencesRepository } from './occurrences.repository.js';
 
@@ -22,7 +22,6 @@ export class OccurrencesService {
   constructor(
     private readonly database: Database,
     private readonly repository: OccurrencesRepository,
-    private readonly deliveriesRepository: DeliveriesRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -70,8 +69,7 @@ export class OccurrencesService {
   }
 
   async acknowledgeFailures(key: MessageKey): Promise<void> {
-    await this.database.transaction(async (transaction) => {
-      await this.deliveriesRepository.lockUser(transaction, key.userId);
+    await runWithUserLock(this.database, key.userId, async (transaction) => {
       await this.assertMessageExists(transaction, key);
       await this.repository.acknowledgeFailures(transaction, key, this.clock.getCurrentTime());
     });

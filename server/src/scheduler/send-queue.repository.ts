@@ -38,7 +38,7 @@ export class SendQueueRepository {
     const { rows } = await this.database.execute<Record<keyof DueTimes, string | null>>(sql`
       SELECT
         (SELECT min(next_run_at) FROM messages WHERE ${isStartable(excludedKeys)}) AS "startAt",
-        (SELECT min(${userClaimAt}) FROM users WHERE next_due_at IS NOT NULL) AS "claimAt",
+        (SELECT min(${userClaimAt}) FROM users) AS "claimAt",
         least(
           (SELECT min(lease_expires_at) FROM deliveries),
           (SELECT min(next_due_at) FROM users) + ${SEND_WINDOW_MS + 1} * interval '1 millisecond'
@@ -77,7 +77,7 @@ export class SendQueueRepository {
           ORDER BY due_at
           LIMIT 1
         ) AS delivery
-        WHERE users.next_due_at IS NOT NULL AND ${userClaimAt} <= ${currentTime}
+        WHERE ${userClaimAt} <= ${currentTime}
         ORDER BY ${userClaimAt}
         LIMIT ${limit}
         FOR NO KEY UPDATE OF users SKIP LOCKED

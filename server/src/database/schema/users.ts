@@ -3,8 +3,8 @@ import { boolean, date, index, integer, pgTable, text } from 'drizzle-orm/pg-cor
 import { DEFAULT_LEAD_DAYS, DEFAULT_SEND_DELAY_SEC } from '../../rules/limits.js';
 import { createInstantColumn } from './columns.js';
 
-/** When the user's next delivery can be claimed, provided that `next_due_at` is not null. */
-export const userClaimAt = sql`greatest(next_due_at, next_send_at)`;
+/** When the user's next delivery can be claimed; null when none is queued. */
+export const userClaimAt = sql`(CASE WHEN next_send_at > next_due_at THEN next_send_at ELSE next_due_at END)`;
 
 export const users = pgTable(
   'users',
@@ -35,7 +35,7 @@ export const users = pgTable(
   (table) => [
     index('users_claim_at_idx')
       .on(userClaimAt)
-      .where(sql`next_due_at IS NOT NULL`),
+      .where(sql`${userClaimAt} IS NOT NULL`),
     index('users_next_due_at_idx')
       .on(table.nextDueAt)
       .where(sql`next_due_at IS NOT NULL`),
