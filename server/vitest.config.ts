@@ -25,6 +25,7 @@ export default defineConfig({
           exclude: ['test/kannel/**', 'test/faults/**'],
         },
       },
+      { test: { ...databaseTestOptions, name: 'kannel', include: ['test/kannel/*.test.ts'] } },
       { test: { name: 'faults', include: ['test/faults/*.test.ts'], hookTimeout: 900_000 } },
     ],
   },
