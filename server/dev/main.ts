@@ -8,6 +8,7 @@ import { ensureDatabaseOrExit } from './dev-database.js';
 import { DevGoogleAuthClient } from './dev-google-auth-client.js';
 import { DevSmsSender } from './dev-sms-sender.js';
 import { DevModule } from './dev.module.js';
+import { seedDemoAccount } from './seed.js';
 
 const config = readDevConfig();
 await ensureDatabaseOrExit(config.databaseUrl);
@@ -34,5 +35,6 @@ app.enableCors({
   maxAge: 3600,
 });
 app.enableShutdownHooks();
+await seedDemoAccount(app);
 await app.listen(config.port, config.host);
 console.log(`Sendcue dev server is listening on ${await app.getUrl()}`);

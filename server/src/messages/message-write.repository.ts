@@ -9,10 +9,11 @@ import { type MessageRow, messages } from '../database/schema/messages.js';
 import { unnestRows } from '../database/unnest-rows.js';
 import type { Recipient } from './messages.dto.js';
 
-/** `latestOccurrenceAt` is absent because only the scheduler writes it. */
-type MessageFields = Omit<MessageRow, 'userId' | 'latestOccurrenceAt'>;
-
-export type MessageRecord = MessageFields & { recipients: Recipient[] };
+export interface MessageRecord extends Omit<MessageRow, 'userId' | 'latestOccurrenceAt'> {
+  /** Ignored for an existing message, whose value the scheduler maintains. */
+  latestOccurrenceAt?: Date | null;
+  recipients: Recipient[];
+}
 
 const MESSAGE_UPSERT_SET = buildUpsertSet({
   taskTitle: messages.taskTitle,
