@@ -64,9 +64,9 @@ export class MessageActionsService {
       }
 
       const isAlreadySkipped =
-        (message.nextRunAt === null || occurrenceAt < message.nextRunAt) &&
         isOccurrence(schedule, occurrenceAt) &&
-        !(await this.findOccurrence(transaction, message, occurrenceAt));
+        (message.latestOccurrenceAt === null || occurrenceAt > message.latestOccurrenceAt) &&
+        (message.nextRunAt === null || occurrenceAt < message.nextRunAt);
       if (!isAlreadySkipped) {
         throw new ApiError(
           'occurrence_not_skippable',
@@ -98,6 +98,7 @@ export class MessageActionsService {
     return runWithUserLock(this.database, userId, async (transaction) => {
       const message = await this.readRepository.getMessage(transaction, userId, id);
       assertNotStale(request, message);
+      await this.deliveriesService.cancelQueuedDeliveries(transaction, { userId, messageId: id });
       await this.writeRepository.deleteMessage(transaction, message);
     });
   }
@@ -123,27 +124,17 @@ export class MessageActionsService {
     message: MessageRow,
     nextRunAt: Date | null,
   ): Promise<void> {
-    const latestOccurrence = await this.findOccurrence(
+    const latestOccurrences = await this.deliveriesService.findLatestOccurrences(
+      message.userId,
+      [message],
       transaction,
-      message,
-      message.latestOccurrenceAt,
     );
     const state = computeMessageState({
       state: message.state,
       hasQueuedDelivery: message.state === 'sending',
       nextRunAt,
-      latestOutcome: latestOccurrence?.outcome ?? null,
+      latestOutcome: latestOccurrences.get(message.id)?.outcome ?? null,
     });
     await this.writeRepository.updateState(transaction, message, { state, nextRunAt });
-  }
-
-  /** Returns undefined unless the occurrence has started. */
-  private async findOccurrence(
-    transaction: Transaction,
-    { userId, id }: MessageRow,
-    occurrenceAt: Date | null,
-  ): Promise<OccurrenceSummary | undefined> {
-    const keys = [{ id, latestOccurrenceAt: occurrenceAt }];
-    return (await this.deliveriesService.findLatestOccurrences(userId, keys, transaction)).get(id);
   }
 }
