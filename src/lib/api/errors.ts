@@ -1,0 +1,50 @@
+import {
+  ERROR_MESSAGES,
+  FALLBACK_ERROR_MESSAGE,
+  FIELD_ERROR_MESSAGES,
+  type RequestErrorCode,
+} from './error-messages';
+import type { ApiError } from './types';
+
+export class RequestError extends Error {
+  constructor(
+    readonly code: RequestErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** The API answered, with an error. */
+export class ResponseError extends RequestError {
+  constructor(readonly body: ApiError) {
+    super(body.code, body.message);
+  }
+}
+
+export function getErrorCode(error: unknown): RequestErrorCode | undefined {
+  return error instanceof RequestError ? error.code : undefined;
+}
+
+/** Returns the first error of each top-level field, in the user's words. */
+export function getFieldErrors(error: unknown): Partial<Record<string, string>> {
+  const fieldErrors = error instanceof ResponseError ? (error.body.fieldErrors ?? []) : [];
+  const messages: Partial<Record<string, string>> = {};
+  for (const { field: path, code } of fieldErrors) {
+    const [field = path] = path.split('.');
+    messages[field] ??=
+      FIELD_ERROR_MESSAGES[`${field}.${code}`] ??
+      FIELD_ERROR_MESSAGES[code] ??
+      FIELD_ERROR_MESSAGES.invalid;
+  }
+  return messages;
+}
+
+/** Returns a sentence in the user's words, also for a code that a newer server added. */
+export function getErrorMessage(error: unknown): string {
+  const [fieldMessage] = Object.values(getFieldErrors(error));
+  if (fieldMessage) {
+    return fieldMessage.endsWith('.') ? fieldMessage : `${fieldMessage}.`;
+  }
+  return ERROR_MESSAGES[getErrorCode(error) ?? ''] ?? FALLBACK_ERROR_MESSAGE;
+}
