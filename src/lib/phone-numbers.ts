@@ -1,4 +1,5 @@
-import type { PhoneNumberError } from '@rules/phone-number';
+import { z } from 'zod';
+import { normalizePhoneNumber, type PhoneNumberError } from '@rules/phone-number';
 import { type CountryCode, parsePhoneNumberWithError } from 'libphonenumber-js/max';
 
 /** A number as typed, with the region that a national number is read in. */
@@ -14,6 +15,16 @@ export const PHONE_ERROR_MESSAGES: Record<PhoneNumberError, string> = {
   phone_multiple: 'Enter one number at a time.',
   phone_invalid: 'This doesn’t look like a phone number.',
 };
+
+/** Parses a PhoneInput to E.164. */
+export const phoneInputSchema = z.custom<PhoneInput>().transform(({ text, region }, context) => {
+  const result = normalizePhoneNumber(text, region);
+  if (!result.isValid) {
+    context.addIssue(PHONE_ERROR_MESSAGES[result.error]);
+    return z.NEVER;
+  }
+  return result.phoneE164;
+});
 
 /** Uses the national format for a number in `userRegion` and the international one otherwise. */
 export function formatPhoneNumber(phoneE164: string, userRegion: CountryCode): string {

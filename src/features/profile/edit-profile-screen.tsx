@@ -1,0 +1,56 @@
+import { useStore } from '@tanstack/react-form';
+
+import {
+  Banner,
+  Button,
+  FormScreen,
+  showSuccessToast,
+  StackHeader,
+  useDiscardGuard,
+} from '@/components/ui';
+import { createPhoneInput } from '@/lib/phone-numbers';
+
+import { ProfileFields } from './components/profile-fields';
+import { formatTimeZoneName } from './time-zones';
+import { useProfile } from './use-profile';
+import { useProfileForm } from './use-profile-form';
+
+export function EditProfileScreen() {
+  const { displayName, phoneE164, region, timeZone } = useProfile();
+  const { form, isSaving, serverErrors } = useProfileForm(
+    { displayName, phoneE164: createPhoneInput(phoneE164, region), timeZone },
+    handleSaved,
+  );
+  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
+  const selectedTimeZone = useStore(form.store, (state) => state.values.timeZone);
+  const { discardSheet, closeForm } = useDiscardGuard(isDirty);
+
+  function handleSaved() {
+    showSuccessToast('Profile saved');
+    closeForm();
+  }
+
+  return (
+    <FormScreen
+      header={<StackHeader isModal title="Profile" />}
+      footer={<Button label="Save" isLoading={isSaving} onPress={() => void form.handleSubmit()} />}
+    >
+      <ProfileFields
+        form={form}
+        serverErrors={serverErrors}
+        timeZoneNotice={
+          selectedTimeZone !== timeZone && (
+            <Banner
+              tone="info"
+              icon="globe-outline"
+              title="Repeats will follow this time zone"
+              description={`A 9:00 repeat will go out at 9:00 ${formatTimeZoneName(selectedTimeZone)} time. One-off messages still go out at the moment you picked.`}
+              className="-mt-2"
+            />
+          )
+        }
+      />
+      {discardSheet}
+    </FormScreen>
+  );
+}
