@@ -8,6 +8,8 @@ export default function MainLayout() {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="profile" options={FORM_OPTIONS} />
+      <Stack.Screen name="templates/new" options={FORM_OPTIONS} />
+      <Stack.Screen name="templates/[id]" options={FORM_OPTIONS} />
     </Stack>
   );
 }

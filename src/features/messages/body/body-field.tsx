@@ -1,0 +1,90 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-variants';
+
+import { Card, Divider, Field, TextButton, TextInput } from '@/components/ui';
+
+import { insertText } from './body-text';
+import { PlaceholderMenu } from './placeholder-menu';
+import type { RenderContext } from './sms-size';
+import { SmsSizeSummary } from './sms-size-summary';
+
+type BodyFieldProps = {
+  label?: string;
+  value: string;
+  onChange: (body: string) => void;
+  renderContext: RenderContext;
+  error?: string;
+  /** TextButtons for a toolbar. With a toolbar, the placeholder menu starts collapsed. */
+  renderActions?: (insertAtCursor: (text: string) => void) => ReactNode;
+};
+
+/** The text of a message or a template, with its placeholder menu and segment count. */
+export function BodyField({
+  label,
+  value,
+  onChange,
+  renderContext,
+  error,
+  renderActions,
+}: BodyFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(!renderActions);
+  const [cursorIndex, setCursorIndex] = useState<number>();
+  // Set only after an insertion: a selection that is always controlled disturbs Android's keyboards.
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+
+  function insertAtCursor(text: string) {
+    const result = insertText(value, cursorIndex ?? value.length, text);
+    onChange(result.body);
+    setCursorIndex(result.cursorIndex);
+    setSelection({ start: result.cursorIndex, end: result.cursorIndex });
+  }
+
+  return (
+    <Field label={label} error={error}>
+      <Card className={twMerge(isFocused && 'border-accent', error && 'border-danger')}>
+        <TextInput
+          multiline
+          aria-label="Message"
+          placeholder="Write your message"
+          value={value}
+          selection={selection}
+          scrollEnabled={false}
+          onChangeText={(body) => {
+            setSelection(undefined);
+            onChange(body);
+          }}
+          onSelectionChange={({ nativeEvent }) => {
+            setSelection(undefined);
+            setCursorIndex(nativeEvent.selection.end);
+          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          className="min-h-[78px] py-3 leading-[23px] web:field-sizing-content"
+        />
+        <SmsSizeSummary body={value} renderContext={renderContext} onChangeBody={onChange} />
+        {renderActions && (
+          <>
+            <Divider className="-mx-3.5" />
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              {renderActions(insertAtCursor)}
+              <TextButton
+                label="Name"
+                aria-label={`${isMenuOpen ? 'Hide' : 'Show'} name, task and deadline placeholders`}
+                icon={isMenuOpen ? 'remove' : 'add'}
+                onPress={() => setIsMenuOpen(!isMenuOpen)}
+              />
+            </View>
+          </>
+        )}
+        {isMenuOpen && (
+          <>
+            <Divider className="-mx-3.5" />
+            <PlaceholderMenu onSelect={insertAtCursor} />
+          </>
+        )}
+      </Card>
+    </Field>
+  );
+}

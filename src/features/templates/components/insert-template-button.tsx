@@ -1,0 +1,83 @@
+import { useState } from 'react';
+
+import {
+  Divider,
+  EmptyState,
+  ErrorState,
+  PickerSheet,
+  Sheet,
+  SkeletonCard,
+  TextButton,
+  Touchable,
+} from '@/components/ui';
+import { containsSearchWords } from '@/features/sync/record-matching';
+import { getErrorMessage } from '@/lib/api/errors';
+import { normalizeSearchText } from '@/lib/text';
+
+import { useTemplates } from '../api';
+import { TemplateSummary } from './template-summary';
+
+const TITLE = 'Insert template';
+
+export function InsertTemplateButton({ onInsert }: { onInsert: (body: string) => void }) {
+  const { data: templates, error, isLoading, refetch } = useTemplates();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
+
+  return (
+    <>
+      <TextButton label={TITLE} icon="document-text-outline" onPress={() => setIsOpen(true)} />
+      {templates?.length ? (
+        <PickerSheet
+          isOpen={isOpen}
+          onClose={closeSheet}
+          title={TITLE}
+          searchLabel="Search templates"
+          searchOptions={(query) =>
+            templates.filter(({ title, body }) =>
+              containsSearchWords(normalizeSearchText(`${title} ${body}`), query),
+            )
+          }
+          getKey={(template) => template.id}
+          renderOption={(template) => (
+            <>
+              <Touchable
+                aria-label={`${template.title}, ${template.body}`}
+                className="py-3"
+                // A second tap while the sheet closes would insert the text twice.
+                disabled={!isOpen}
+                onPress={() => {
+                  onInsert(template.body);
+                  closeSheet();
+                }}
+              >
+                <TemplateSummary template={template} />
+              </Touchable>
+              <Divider />
+            </>
+          )}
+        />
+      ) : (
+        <Sheet isOpen={isOpen} onClose={closeSheet} title={TITLE}>
+          {isLoading && <SkeletonCard />}
+          {error && (
+            <ErrorState
+              title="Couldn’t load templates"
+              description={getErrorMessage(error)}
+              onRetry={() => void refetch()}
+            />
+          )}
+          {templates && (
+            <EmptyState
+              icon="document-text-outline"
+              title="No templates yet"
+              description="Write a message, then tap Save as template to keep it for next time."
+              action={{ label: 'Back to message', variant: 'secondary', onPress: closeSheet }}
+              className="py-5"
+            />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

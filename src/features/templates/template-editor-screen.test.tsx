@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Template } from '@/lib/api/types';
+import { fillField, pressButton, renderEditor } from '@/test/editor-actions';
+import { buildPage, buildTemplate } from '@/test/factories';
+
+import { EditTemplateScreen, NewTemplateScreen } from './template-editor-screen';
+
+function renderEdit(template: Template) {
+  return renderEditor(<EditTemplateScreen />, {
+    params: { id: template.id },
+    routes: { 'GET /templates': buildPage([template]), 'PATCH /templates/:id': template },
+  });
+}
+
+it('creates a template with a placeholder whose field only a message has', async () => {
+  const api = await renderEditor(<NewTemplateScreen />);
+  await fillField('Title', 'Due soon');
+  await fillField('Message', 'Please finish');
+  await pressButton('Insert task');
+
+  await pressButton('Save template');
+
+  expect(api.getRequests('POST /templates')).toMatchObject([
+    { body: { title: 'Due soon', body: 'Please finish {task}' } },
+  ]);
+});
+
+it('requires a title', async () => {
+  await renderEditor(<NewTemplateScreen />);
+  await fillField('Message', 'Check the rota.');
+
+  await pressButton('Save template');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Give it a title.');
+});
+
+it('updates the opened template', async () => {
+  const template = buildTemplate();
+  const api = await renderEdit(template);
+  await fillField('Message', 'New text');
+
+  await pressButton('Save template');
+
+  expect(api.getRequests('PATCH /templates/:id')).toMatchObject([
+    { params: { id: template.id }, body: { body: 'New text' } },
+  ]);
+});
+
+it('deletes nothing when the confirmation is declined', async () => {
+  const api = await renderEdit(buildTemplate());
+  await pressButton('Delete template');
+
+  await pressButton('Keep template');
+
+  expect(api.getRequests('DELETE /templates/:id')).toEqual([]);
+});

@@ -1,0 +1,92 @@
+import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+
+import {
+  Button,
+  FormScreen,
+  showSuccessToast,
+  StackHeader,
+  TextField,
+  useDiscardGuard,
+} from '@/components/ui';
+import { BodyField } from '@/features/messages/body/body-field';
+import { EMPTY_RENDER_CONTEXT } from '@/features/messages/body/sms-size';
+import { EditorFallbackScreen } from '@/features/messages/editor/editor-fallback-screen';
+import { SyncStatus } from '@/features/sync/sync-status';
+import type { Local } from '@/features/sync/types';
+import type { Template } from '@/lib/api/types';
+import { useDraftForm } from '@/lib/use-draft-form';
+import { useFirstDefined } from '@/lib/use-first-defined';
+
+import { useCreateTemplate, useTemplate, useUpdateTemplate } from './api';
+import { DeleteTemplateButton } from './components/delete-template-button';
+import { templateSchema } from './template-schema';
+
+export function NewTemplateScreen() {
+  return <TemplateForm />;
+}
+
+export function EditTemplateScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useTemplate(id);
+  const initialTemplate = useFirstDefined(query.data);
+
+  if (!initialTemplate) {
+    return <EditorFallbackScreen title="Edit template" query={query} />;
+  }
+  return <TemplateForm template={query.data} />;
+}
+
+/** Without `template`, which may have been deleted during the edit, saving creates one. */
+function TemplateForm({ template }: { template?: Local<Template> }) {
+  const createMutation = useCreateTemplate();
+  const updateMutation = useUpdateTemplate();
+  const { values, errors, isDirty, isSaving, updateValues, submitForm } = useDraftForm({
+    initialValues: { title: template?.title ?? '', body: template?.body ?? '' },
+    schema: templateSchema,
+    onSave: async (input) => {
+      if (template) {
+        await updateMutation.mutateAsync({ id: template.id, ...input });
+      } else {
+        await createMutation.mutateAsync(input);
+      }
+      showSuccessToast('Template saved');
+      closeForm();
+    },
+  });
+  const { discardSheet, closeForm } = useDiscardGuard(isDirty);
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader
+          isModal
+          title={template ? 'Edit template' : 'New template'}
+          action={template && <DeleteTemplateButton template={template} onDeleted={closeForm} />}
+        />
+      }
+      footer={<Button label="Save template" isLoading={isSaving} onPress={submitForm} />}
+    >
+      <View className="gap-5 pt-2">
+        <SyncStatus change={template?.pendingChange} variant="form" />
+        <TextField
+          label="Title"
+          placeholder="Only you see this"
+          autoFocus={!template}
+          returnKeyType="done"
+          value={values.title}
+          error={errors.title}
+          onChangeText={(title) => updateValues({ title })}
+        />
+        <BodyField
+          label="Message"
+          value={values.body}
+          renderContext={EMPTY_RENDER_CONTEXT}
+          error={errors.body}
+          onChange={(body) => updateValues({ body })}
+        />
+      </View>
+      {discardSheet}
+    </FormScreen>
+  );
+}
