@@ -1,6 +1,6 @@
-import type { components } from '@/lib/api/generated';
+import type { Repeat } from '@/lib/api/types';
 
-export const REPEAT_LABELS: Record<components['schemas']['Repeat'], string> = {
+export const REPEAT_LABELS: Record<Repeat, string> = {
   none: 'Never',
   daily: 'Daily',
   weekdays: 'Weekdays',

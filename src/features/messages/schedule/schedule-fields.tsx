@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, Divider } from '@/components/ui';
+import { TimeZoneNote } from '@/features/profile/time-zone-note';
+import { useDateFormatter } from '@/features/profile/use-profile';
+import type { FormErrors } from '@/lib/use-draft-form';
+
+import { FieldErrorNote, FieldNote } from '../components/field-note';
+import { RepeatRow } from './repeat-row';
+import { getFirstRunAt, type Schedule } from './schedule';
+import { SendTimeRow } from './send-time-row';
+import { TimePresetChips } from './time-preset-chips';
+import type { TimePresetId } from './time-presets';
+
+type ScheduleFieldsProps = {
+  schedule: Schedule;
+  errors: FormErrors<Schedule>;
+  presetIds: TimePresetId[];
+  onChange: (changes: Partial<Schedule>) => void;
+  /** FieldNotes, shown under the send time. */
+  sendTimeNotes?: ReactNode;
+  /** Further rows of the card. */
+  children?: ReactNode;
+};
+
+/** The time presets, the send time and the repeat. */
+export function ScheduleFields({
+  schedule,
+  errors,
+  presetIds,
+  onChange,
+  sendTimeNotes,
+  children,
+}: ScheduleFieldsProps) {
+  const { timeZone, formatWeekdayDate } = useDateFormatter();
+  const firstRunAt = getFirstRunAt(schedule, timeZone);
+  const setSendAt = (sendAt: string) => onChange({ sendAt });
+
+  return (
+    <View className="gap-1.5">
+      <TimePresetChips presetIds={presetIds} sendAt={schedule.sendAt} onSelect={setSendAt} />
+      <Card>
+        <SendTimeRow sendAt={schedule.sendAt} onChange={setSendAt} />
+        <TimeZoneNote className="pb-2.5" />
+        <FieldErrorNote error={errors.sendAt} />
+        {firstRunAt !== null && firstRunAt !== schedule.sendAt && (
+          <FieldNote
+            tone="info"
+            icon="information-circle-outline"
+            text={`Weekends are skipped, so it starts ${formatWeekdayDate(firstRunAt)}.`}
+          />
+        )}
+        {sendTimeNotes}
+        <Divider />
+        <RepeatRow
+          schedule={schedule}
+          error={errors.repeatUntil ?? errors.repeat}
+          onChange={onChange}
+        />
+        {children}
+      </Card>
+    </View>
+  );
+}

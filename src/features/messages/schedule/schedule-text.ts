@@ -1,0 +1,85 @@
+import { addSeconds, roundToNearestMinutes } from 'date-fns';
+
+import type { Repeat } from '@/lib/api/types';
+import type { DateFormatter, Instant } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
+
+import { REPEAT_LABELS } from './repeat-labels';
+import type { Schedule } from './schedule';
+
+const SHORTEST_MONTH_DAY_COUNT = 28;
+
+/** Returns "today", "tomorrow", "Mon" within the coming week, or "Jan 31". */
+export function formatShortDay(instant: Instant, formatter: DateFormatter): string {
+  const dayOffset = formatter.getDayOffset(instant);
+  if (dayOffset > 1 && dayOffset < 7) {
+    return formatter.formatPattern(instant, 'EEE');
+  }
+  return formatter.getRelativeDayName(instant)?.toLowerCase() ?? formatter.formatDate(instant);
+}
+
+/** Returns "Mon 9:00 AM" or "Jan 31, 9:00 AM". */
+export function formatShortDateTime(instant: Instant, formatter: DateFormatter): string {
+  const day = formatShortDay(instant, formatter);
+  const separator = /\d$/.test(day) ? ', ' : ' ';
+  return day + separator + formatter.formatTime(instant);
+}
+
+/** Returns "Never", "Weekly, no end" or "Weekly until Mar 1". */
+export function formatRepeat({ repeat, repeatUntil }: Schedule, formatter: DateFormatter): string {
+  const label = REPEAT_LABELS[repeat];
+  if (repeat === 'none') {
+    return label;
+  }
+  return repeatUntil
+    ? `${label} until ${formatter.formatLocalDate(repeatUntil)}`
+    : `${label}, no end`;
+}
+
+/** Names the days on which `repeat` runs, when its label alone does not. */
+export function describeRepeatDays(
+  repeat: Repeat,
+  sendAt: string | null,
+  { formatPattern }: DateFormatter,
+): string | undefined {
+  if (repeat === 'weekdays') {
+    return 'Monday to Friday';
+  }
+  if (sendAt === null) {
+    return undefined;
+  }
+  switch (repeat) {
+    case 'weekly':
+      return `Every ${formatPattern(sendAt, 'EEEE')}`;
+    case 'monthly':
+      return Number(formatPattern(sendAt, 'd')) > SHORTEST_MONTH_DAY_COUNT
+        ? `On the ${formatPattern(sendAt, 'do')}, or the last day of a shorter month`
+        : `On the ${formatPattern(sendAt, 'do')}`;
+    case 'yearly':
+      return formatPattern(sendAt, 'MM-dd') === '02-29'
+        ? 'Every February 29, or the 28th in other years'
+        : `Every ${formatPattern(sendAt, 'MMMM d')}`;
+    default:
+      return undefined;
+  }
+}
+
+type SendEstimateOptions = { recipientCount: number; sendDelaySec: number; sendAt: string | null };
+
+/** Returns "7 people, 5 seconds apart · done by 9:01 AM", or undefined when no delay applies. */
+export function formatSendEstimate(
+  { recipientCount, sendDelaySec, sendAt }: SendEstimateOptions,
+  formatter: DateFormatter,
+): string | undefined {
+  if (recipientCount < 2) {
+    return undefined;
+  }
+  const intervalText = `${recipientCount} people, ${formatCount(sendDelaySec, 'second')} apart`;
+  if (sendAt === null) {
+    return intervalText;
+  }
+  const endTime = roundToNearestMinutes(addSeconds(sendAt, (recipientCount - 1) * sendDelaySec), {
+    roundingMethod: 'ceil',
+  });
+  return `${intervalText} · done by ${formatter.formatTime(endTime)}`;
+}

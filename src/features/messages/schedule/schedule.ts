@@ -1,0 +1,67 @@
+import { tz } from '@date-fns/tz';
+import { isWeekend, nextMonday } from 'date-fns';
+import { z } from 'zod';
+
+import type { Repeat } from '@/lib/api/types';
+import { getLocalDate } from '@/lib/dates';
+import { MIN_SCHEDULE_LEAD_MS } from '@rules/limits';
+
+export type Schedule = {
+  /** An ISO 8601 UTC instant, or null until the user picks a time. */
+  sendAt: string | null;
+  repeat: Repeat;
+  /** An inclusive local date, as YYYY-MM-DD. */
+  repeatUntil: string | null;
+};
+
+export const EMPTY_SCHEDULE: Schedule = { sendAt: null, repeat: 'none', repeatUntil: null };
+
+export type ScheduleSchemaOptions = {
+  timeZone: string;
+  /** Exempts the unchanged time of an edited message from the minimum lead time. */
+  isSendAtExempt?: (sendAt: string) => boolean;
+};
+
+/** The schema reads the clock each time that it parses. */
+export function createScheduleSchema({ timeZone, isSendAtExempt }: ScheduleSchemaOptions) {
+  return z
+    .object({
+      sendAt: z.string().nullable().pipe(z.string('Pick when to send it.')),
+      repeat: z.custom<Repeat>(),
+      repeatUntil: z.string().nullable(),
+    })
+    .superRefine((schedule, context) => {
+      const sendAtError = getSendAtError(schedule.sendAt, new Date());
+      if (sendAtError && !isSendAtExempt?.(schedule.sendAt)) {
+        context.addIssue({ code: 'custom', path: ['sendAt'], message: sendAtError });
+      }
+      if (isEndBeforeFirstRun(schedule, timeZone)) {
+        const message = 'This ends before the first text. Pick a later end date.';
+        context.addIssue({ code: 'custom', path: ['repeatUntil'], message });
+      }
+    });
+}
+
+/** Returns `sendAt`, or the following Monday for a weekdays repeat that starts on a weekend. */
+export function getFirstRunAt({ sendAt, repeat }: Schedule, timeZone: string): string | null {
+  const context = { in: tz(timeZone) };
+  return sendAt !== null && repeat === 'weekdays' && isWeekend(sendAt, context)
+    ? new Date(nextMonday(sendAt, context).getTime()).toISOString()
+    : sendAt;
+}
+
+export function getSendAtError(sendAt: string, currentTime: Date): string | undefined {
+  const leadMs = Date.parse(sendAt) - currentTime.getTime();
+  if (leadMs <= 0) {
+    return 'This time has passed. Pick a new one.';
+  }
+  return leadMs < MIN_SCHEDULE_LEAD_MS ? 'Pick a time at least 2 minutes from now.' : undefined;
+}
+
+function isEndBeforeFirstRun(schedule: Schedule, timeZone: string): boolean {
+  const { repeatUntil } = schedule;
+  const firstRunAt = getFirstRunAt(schedule, timeZone);
+  return (
+    repeatUntil !== null && firstRunAt !== null && repeatUntil < getLocalDate(firstRunAt, timeZone)
+  );
+}
