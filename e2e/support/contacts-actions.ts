@@ -5,7 +5,7 @@ export const CONTACTS = {
   aiden: { name: 'Aiden Brooks', phoneE164: '+14155550117' },
   daniel: { name: 'Daniel Kim', phoneE164: '+15105550148' },
   lena: { name: 'Lena Vogel', phoneE164: '+14155550171' },
-  priya: { name: 'Priya Shah', phoneE164: '+14085550153' },
+  priya: { name: 'Priya Shah', phoneE164: '+14155550145' },
 };
 
 export function getContactSearchField(page: Page) {

@@ -7,6 +7,7 @@ export default function MainLayout() {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="contacts" options={FORM_OPTIONS} />
       <Stack.Screen name="profile" options={FORM_OPTIONS} />
       <Stack.Screen name="templates/new" options={FORM_OPTIONS} />
       <Stack.Screen name="templates/[id]" options={FORM_OPTIONS} />

@@ -1,0 +1,69 @@
+import { revalidateLogic, useForm } from '@tanstack/react-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { PhoneField, TextField } from '@/components/ui';
+import { useProfile } from '@/features/profile/use-profile';
+import { phoneInputSchema } from '@/lib/phone-numbers';
+import { MAX_NAME_LENGTH } from '@rules/limits';
+
+import { type Person, sanitizePersonName } from './person';
+
+const numberFormSchema = z.object({
+  name: z.string().transform(sanitizePersonName),
+  phone: phoneInputSchema,
+});
+
+export type NumberFormOptions = {
+  initialName?: string;
+  initialNumber?: string;
+  onAdd: (person: Person) => void;
+};
+
+export function useNumberForm({ initialName = '', initialNumber = '', onAdd }: NumberFormOptions) {
+  const { region } = useProfile();
+
+  return useForm({
+    defaultValues: { name: initialName, phone: { region, text: initialNumber } },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: numberFormSchema },
+    onSubmit: ({ value }) => {
+      const { name, phone } = numberFormSchema.parse(value);
+      onAdd({ name, phoneE164: phone });
+    },
+  });
+}
+
+export function NumberFields({ form }: { form: ReturnType<typeof useNumberForm> }) {
+  return (
+    <View className="gap-3">
+      <form.Field name="name">
+        {(field) => (
+          <TextField
+            isLabelHidden
+            label="Name (optional)"
+            placeholder="Name (optional)"
+            autoCapitalize="words"
+            autoCorrect={false}
+            maxLength={MAX_NAME_LENGTH}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+          />
+        )}
+      </form.Field>
+      <form.Field name="phone">
+        {(field) => (
+          <PhoneField
+            isLabelHidden
+            label="Phone number"
+            placeholder="Phone number"
+            value={field.state.value}
+            error={field.state.meta.errors[0]?.message}
+            onChange={field.handleChange}
+            onSubmitEditing={() => void form.handleSubmit()}
+          />
+        )}
+      </form.Field>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { showErrorToast } from '@/components/ui';
+import { MAX_RECIPIENT_COUNT } from '@rules/limits';
+import { mergeByPhoneNumber } from '@rules/phone-number';
+
+import { diffPeople, excludePeople, type Person } from '../person';
+import { SELECTION_LIMIT_MESSAGE } from './picker-text';
+
+export type Selection = ReturnType<typeof useSelection>;
+
+/** The chosen people, identified by number and in the order they were chosen. */
+export function useSelection(initialPeople: Person[]) {
+  const [people, setPeople] = useState(initialPeople);
+  const isFull = people.length >= MAX_RECIPIENT_COUNT;
+
+  function isSelected(phoneE164: string): boolean {
+    return people.some((person) => person.phoneE164 === phoneE164);
+  }
+
+  function addPerson(person: Person) {
+    if (isFull && !isSelected(person.phoneE164)) {
+      showErrorToast(SELECTION_LIMIT_MESSAGE);
+    } else {
+      setPeople((currentPeople) => mergeByPhoneNumber([...currentPeople, person]));
+    }
+  }
+
+  function removePerson(person: Person) {
+    setPeople((currentPeople) => excludePeople(currentPeople, [person]));
+  }
+
+  return {
+    people,
+    ...diffPeople(initialPeople, people),
+    isFull,
+    isSelected,
+    addPerson,
+    removePerson,
+  };
+}

@@ -1,0 +1,10 @@
+/** Replaces expo-router, and its react-navigation entry, for a screen that has no navigator. */
+export const router = {
+  push: jest.fn(),
+  navigate: jest.fn(),
+  back: jest.fn(),
+  canGoBack: () => true,
+};
+export const useLocalSearchParams = jest.fn();
+export const useNavigation = () => ({ isFocused: () => true });
+export const usePreventRemove = jest.fn();
