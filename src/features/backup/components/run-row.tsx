@@ -1,0 +1,53 @@
+import { Banner, type IconName, ListRow, Spinner, type Tone } from '@/components/ui';
+import { getErrorCode, getErrorMessage } from '@/lib/api/errors';
+import { useCurrentTime } from '@/lib/use-current-time';
+
+import { useIsRunInProgress } from '../api';
+
+const SLOW_RUN_THRESHOLD_MS = 5000;
+
+type RunRowProps = {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle: string | undefined;
+  mutation: { isPending: boolean; submittedAt: number; error: Error | null };
+  formatError?: (error: Error) => string;
+  onPress: () => void;
+};
+
+/** Starts a backup, and shows its progress and then its result or error. */
+export function RunRow({ mutation, formatError = getErrorMessage, ...rowProps }: RunRowProps) {
+  const { isPending, submittedAt, error } = mutation;
+  const isRunInProgress = useIsRunInProgress();
+  const isSlow = useCurrentTime().getTime() - submittedAt > SLOW_RUN_THRESHOLD_MS;
+
+  if (isPending) {
+    return (
+      <ListRow
+        {...rowProps}
+        onPress={undefined}
+        subtitle={isSlow ? 'Still working. This can take a few minutes.' : 'Backing up…'}
+        trailing={<Spinner color="accent" />}
+      />
+    );
+  }
+
+  const errorCode = getErrorCode(error);
+  const isTimeout = errorCode === 'timeout';
+  const isHandledBySheet = errorCode === 'reauth_required' || errorCode === 'sheet_modified';
+  return (
+    <>
+      <ListRow {...rowProps} trailing={null} isDisabled={isRunInProgress} />
+      {error && !isHandledBySheet && (
+        <Banner
+          tone={isTimeout ? 'warning' : 'danger'}
+          icon="alert-circle-outline"
+          title={isTimeout ? 'No result yet' : 'Couldn’t back up'}
+          description={formatError(error)}
+          className="mb-3"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import type { CountryCode } from 'libphonenumber-js/max';
+
+import type { Delivery, DeliveryError, Message } from '@/lib/api/types';
+import type { DateFormatter } from '@/lib/dates';
+import { formatPersonName } from '@/lib/phone-numbers';
+import { formatCount } from '@/lib/text';
+
+export type Confirmation = {
+  title: string;
+  description: string;
+  confirmLabel: string;
+  dismissLabel: string;
+  isDestructive?: boolean;
+};
+
+export function getCancelConfirmation(message: Message): Confirmation {
+  return {
+    title: 'Cancel this message?',
+    description: `${describeStop(message)} You’ll find it under Cancelled/Failed.`,
+    confirmLabel: 'Cancel message',
+    dismissLabel: 'Keep it',
+    isDestructive: true,
+  };
+}
+
+export function getDeleteConfirmation(message: Message): Confirmation {
+  const isActive = message.state === 'scheduled' || message.state === 'sending';
+  const removal = message.latestOccurrence
+    ? 'The message and its delivery history will be gone for good.'
+    : 'The message will be gone for good.';
+
+  return {
+    title: 'Delete this message?',
+    description: isActive ? `${describeStop(message)} ${removal}` : removal,
+    confirmLabel: 'Delete message',
+    dismissLabel: 'Keep it',
+    isDestructive: true,
+  };
+}
+
+function describeStop({ state, repeat, nextRunAt }: Message): string {
+  if (state === 'sending') {
+    const repeatEffect = nextRunAt ? ', and it won’t repeat' : '';
+    return `Anyone still waiting won’t get it${repeatEffect}. Texts already sent can’t be taken back.`;
+  }
+  return repeat === 'none' ? 'It won’t be sent.' : 'All of its future repeats will stop.';
+}
+
+export function getSkipConfirmation(
+  occurrenceAt: string,
+  followingOccurrenceAt: string | undefined,
+  formatter: DateFormatter,
+): Confirmation {
+  const effect = followingOccurrenceAt
+    ? `It picks up again on ${formatter.formatWeekdayDate(followingOccurrenceAt)}.`
+    : 'If that’s the last one, the repeat ends.';
+
+  return {
+    title: `Skip ${formatter.formatWeekdayDate(occurrenceAt)}?`,
+    description: `No one gets this text at ${formatter.formatTime(occurrenceAt)} that day. ${effect}`,
+    confirmLabel: 'Skip this one',
+    dismissLabel: 'Keep it',
+  };
+}
+
+/** Returns null when resending `deliveries` needs no warning. */
+export function getResendConfirmation(
+  deliveries: Delivery[],
+  region: CountryCode,
+): Confirmation | null {
+  const formatNames = (error: DeliveryError) =>
+    formatPeople(
+      deliveries.filter((delivery) => delivery.error === error),
+      region,
+    );
+  const unconfirmedNames = formatNames('outcome_unknown');
+  const optedOutNames = formatNames('opted_out');
+  const warnings = [
+    unconfirmedNames && `${unconfirmedNames} may already have this text, and would get it twice.`,
+    optedOutNames && `${optedOutNames} replied STOP, and won’t get it until they reply START.`,
+  ].filter(Boolean);
+
+  if (warnings.length === 0) {
+    return null;
+  }
+  return {
+    title: unconfirmedNames ? 'It may already have arrived' : 'It may not arrive',
+    description: warnings.join(' '),
+    confirmLabel: 'Resend anyway',
+    dismissLabel: 'Don’t resend',
+  };
+}
+
+/** Returns "Noor Haddad and 2 others", or null for no deliveries. */
+function formatPeople(
+  [firstDelivery, ...otherDeliveries]: Delivery[],
+  region: CountryCode,
+): string | null {
+  if (!firstDelivery) {
+    return null;
+  }
+  const name = formatPersonName(firstDelivery, region);
+  return otherDeliveries.length > 0
+    ? `${name} and ${formatCount(otherDeliveries.length, 'other')}`
+    : name;
+}

@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Badge, type BadgeProps, Text } from '@/components/ui';
+import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
+import type { Delivery, Recipient } from '@/lib/api/types';
+import { formatPhoneNumber } from '@/lib/phone-numbers';
+
+import { RecipientAvatar } from '../components/recipient-avatar';
+import { formatRecipientName } from '../message-text';
+import { getDeliveryStatus, isFailure } from './delivery-status';
+
+export function RecipientRow({ recipient }: { recipient: Recipient }) {
+  return <PersonRow person={recipient} isNumberShown />;
+}
+
+/** A failure shows the number too, since a wrong number is its most likely cause. */
+export const DeliveryRow = memo(function DeliveryRow({ delivery }: { delivery: Delivery }) {
+  const status = getDeliveryStatus(delivery, useDateFormatter());
+
+  return <PersonRow person={delivery} isNumberShown={isFailure(delivery)} {...status} />;
+});
+
+type PersonRowProps = {
+  person: Pick<Recipient, 'name' | 'phoneE164'>;
+  isNumberShown: boolean;
+  badge?: BadgeProps;
+  caption?: string;
+};
+
+function PersonRow({ person, isNumberShown, badge, caption }: PersonRowProps) {
+  const profile = useProfile();
+  const name = formatRecipientName(person, profile);
+  const number = isNumberShown ? formatPhoneNumber(person.phoneE164, profile.region) : undefined;
+  const captions = [caption, number].filter((text) => text !== undefined && text !== name);
+
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={[name, badge?.label, ...captions].filter(Boolean).join(', ')}
+      className="flex-row items-center gap-3 py-2.5"
+    >
+      <RecipientAvatar recipient={person} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="rowTitle" numberOfLines={2} className="flex-1">
+            {name}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
+        {captions.map((text, index) => (
+          <Text key={index} variant="caption" color="muted">
+            {text}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

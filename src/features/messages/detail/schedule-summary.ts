@@ -1,0 +1,76 @@
+import { formatDistanceStrict } from 'date-fns';
+
+import type { IconName, Tone } from '@/components/ui';
+import type { Local } from '@/features/sync/types';
+import type { Message } from '@/lib/api/types';
+import type { DateFormatter } from '@/lib/dates';
+
+import { formatDayAndTime } from '../message-text';
+import { REPEAT_LABELS } from '../schedule/repeat-labels';
+
+export type ScheduleSummary = { icon: IconName; tone: Tone; title: string; caption: string };
+
+/** Describes what is next. Returns null for a one-off that has started, whose occurrence says it all. */
+export function getScheduleSummary(
+  message: Local<Message>,
+  formatter: DateFormatter,
+): ScheduleSummary | null {
+  const { nextRunAt, repeat, pendingChange } = message;
+  if (nextRunAt === null) {
+    return getEndedSummary(message, formatter);
+  }
+
+  const time = formatDayAndTime(nextRunAt, formatter);
+  if (repeat !== 'none') {
+    return {
+      icon: 'repeat',
+      tone: 'secondary',
+      title: `Next: ${time}`,
+      caption: formatRepeatCaption(message, formatter),
+    };
+  }
+  // Until a change has synced, the server may not send at this time.
+  const caption = pendingChange ? 'Send time' : formatCountdown(nextRunAt, formatter.currentTime);
+  return { icon: 'calendar-outline', tone: 'accent', title: time, caption };
+}
+
+function getEndedSummary(
+  { state, repeat, sendAt, latestOccurrence }: Message,
+  formatter: DateFormatter,
+): ScheduleSummary | null {
+  if (latestOccurrence === null) {
+    return {
+      icon: 'calendar-outline',
+      tone: 'muted',
+      title: formatDayAndTime(sendAt, formatter),
+      caption: 'Cancelled before anything was sent',
+    };
+  }
+  if (repeat === 'none') {
+    return null;
+  }
+  return {
+    icon: 'repeat',
+    tone: 'muted',
+    title: 'No more repeats',
+    caption: `${REPEAT_LABELS[repeat]} · ${state === 'cancelled' ? 'cancelled' : 'ended'}`,
+  };
+}
+
+function formatCountdown(nextRunAt: string, currentTime: Date): string {
+  return Date.parse(nextRunAt) - currentTime.getTime() < 60_000
+    ? 'About to send'
+    : `Sends in ${formatDistanceStrict(nextRunAt, currentTime)}`;
+}
+
+/** Returns "Weekly until Mar 1 · then Jan 18, Jan 25". */
+function formatRepeatCaption(
+  { repeat, repeatUntil, nextOccurrences }: Message,
+  formatter: DateFormatter,
+): string {
+  const rule = repeatUntil
+    ? `${REPEAT_LABELS[repeat]} until ${formatter.formatLocalDate(repeatUntil)}`
+    : REPEAT_LABELS[repeat];
+  const laterDates = nextOccurrences.slice(1).map(formatter.formatDate);
+  return laterDates.length > 0 ? `${rule} · then ${laterDates.join(' and ')}` : rule;
+}

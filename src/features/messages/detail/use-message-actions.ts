@@ -1,0 +1,86 @@
+import { useNavigation } from 'expo-router';
+
+import { showSuccessToast } from '@/components/ui';
+import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
+import type { Delivery, Message } from '@/lib/api/types';
+import { navigateBack } from '@/lib/navigation';
+import { formatCount } from '@/lib/text';
+
+import { useCancelMessage, useDeleteMessage, useResendMessage, useSkipOccurrence } from '../api';
+import { hasUnsentTexts } from '../api/local-message';
+import {
+  getCancelConfirmation,
+  getDeleteConfirmation,
+  getResendConfirmation,
+  getSkipConfirmation,
+} from './confirmations';
+import { useConfirmedAction } from './use-confirmed-action';
+
+/** Each request function asks for confirmation where one is needed. Render `confirmSheet`. */
+export function useMessageActions(message: Message) {
+  const navigation = useNavigation();
+  const { region } = useProfile();
+  const formatter = useDateFormatter();
+  const cancelMutation = useCancelMessage();
+  const deleteMutation = useDeleteMessage();
+  const skipMutation = useSkipOccurrence();
+  const resendMutation = useResendMessage();
+  const { requestAction, confirmSheet } = useConfirmedAction();
+  const { id, nextRunAt, nextOccurrences } = message;
+
+  function closeScreen() {
+    if (navigation.isFocused()) {
+      navigateBack();
+    }
+  }
+
+  // A queued cancel or delete gets no success toast: the screen then warns that it may still send.
+  function requestCancel() {
+    requestAction(getCancelConfirmation(message), async () => {
+      const { status } = await cancelMutation.mutateAsync(id);
+      if (status !== 'queued') {
+        showSuccessToast('Message cancelled');
+      }
+      if (status === 'discarded') {
+        closeScreen();
+      }
+    });
+  }
+
+  function requestDelete() {
+    requestAction(getDeleteConfirmation(message), async () => {
+      const { status } = await deleteMutation.mutateAsync(id);
+      if (status !== 'queued' || !hasUnsentTexts(message)) {
+        showSuccessToast('Message deleted');
+        closeScreen();
+      }
+    });
+  }
+
+  // The action keeps this `nextRunAt`, so a send that starts while the sheet is open skips nothing.
+  function requestSkip() {
+    if (nextRunAt === null) {
+      return;
+    }
+    requestAction(getSkipConfirmation(nextRunAt, nextOccurrences[1], formatter), async () => {
+      await skipMutation.mutateAsync({ id, occurrenceAt: nextRunAt });
+      showSuccessToast(`Skipped ${formatter.formatWeekdayDate(nextRunAt)}`);
+    });
+  }
+
+  function requestResend(deliveries: Delivery[]) {
+    requestAction(getResendConfirmation(deliveries, region), async () => {
+      await resendMutation.mutateAsync(id);
+      showSuccessToast(`Resending to ${formatCount(deliveries.length, 'person', 'people')}`);
+    });
+  }
+
+  return {
+    requestCancel,
+    requestDelete,
+    requestSkip,
+    requestResend,
+    isResending: resendMutation.isPending,
+    confirmSheet,
+  };
+}

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import {
+  CardSegment,
+  EmptyState,
+  ErrorState,
+  Icon,
+  IconTile,
+  List,
+  Screen,
+  SkeletonCard,
+  StackHeader,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
+import { getErrorMessage } from '@/lib/api/errors';
+import type { QueryState } from '@/lib/api/query-state';
+import type { MessageFailure } from '@/lib/api/types';
+import { navigateBack } from '@/lib/navigation';
+import { formatCount } from '@/lib/text';
+
+import { useFailures } from '../api';
+import { formatDayAndTime, formatFailureRecipient, formatPreview } from '../message-text';
+
+/** Lists the messages that have unacknowledged failures. */
+export function FailuresScreen() {
+  const query = useFailures();
+  const failures = query.data?.items ?? [];
+
+  return (
+    <Screen>
+      <StackHeader title="Texts that didn’t arrive" />
+      <List
+        data={failures}
+        keyExtractor={(failure) => failure.messageId}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === failures.length - 1}>
+            <FailureRow failure={item} />
+          </CardSegment>
+        )}
+        ListHeaderComponent={
+          failures.length > 0 ? (
+            <Text color="muted" className="px-0.5 pt-1 pb-4">
+              Open a message to see what went wrong. It leaves this list once you’ve seen it.
+            </Text>
+          ) : null
+        }
+        ListEmptyComponent={<FailuresPlaceholder query={query} />}
+        bottomInset={48}
+        onRefresh={query.refetch}
+      />
+    </Screen>
+  );
+}
+
+function FailureRow({ failure }: { failure: MessageFailure }) {
+  const title = failure.taskTitle ?? formatPreview(failure);
+  const summary = `${formatCount(failure.deliveryCount, 'text')}, ${formatFailureRecipient(failure, useProfile())}`;
+  const time = formatDayAndTime(failure.occurrenceAt, useDateFormatter());
+
+  return (
+    <Touchable
+      aria-label={`${title}, ${summary}, ${time}`}
+      onPress={() => router.navigate(`/messages/${failure.messageId}`)}
+      className="flex-row items-center gap-3 py-3"
+    >
+      <IconTile icon="alert-circle-outline" tone="danger" />
+      <View className="flex-1">
+        <Text variant="rowTitle" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" color="danger">
+          {summary}
+        </Text>
+        <Text variant="caption" color="muted">
+          {time}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Touchable>
+  );
+}
+
+function FailuresPlaceholder({ query }: { query: QueryState<unknown> }) {
+  if (query.error) {
+    return (
+      <ErrorState
+        title="Couldn’t load this list"
+        description={getErrorMessage(query.error)}
+        onRetry={() => void query.refetch()}
+      />
+    );
+  }
+  if (query.isLoading) {
+    return <SkeletonCard />;
+  }
+  return (
+    <EmptyState
+      icon="checkmark-done"
+      tone="success"
+      title="You’re all caught up"
+      description="You’ve seen every text that didn’t arrive."
+      action={{ label: 'Back to messages', variant: 'secondary', onPress: navigateBack }}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+
+import { EmptyState, type EmptyStateProps, ErrorState, SkeletonCard } from '@/components/ui';
+import { getErrorMessage } from '@/lib/api/errors';
+import type { QueryState } from '@/lib/api/query-state';
+import type { MessageFilter } from '@/lib/api/types';
+
+const EMPTY_STATES: Record<MessageFilter, EmptyStateProps> = {
+  upcoming: {
+    icon: 'time-outline',
+    title: 'No messages scheduled',
+    description: 'Pick who, what and when. We’ll send it even if your phone is off.',
+    action: { label: 'New message', icon: 'add', onPress: () => router.navigate('/messages/new') },
+  },
+  sent: {
+    icon: 'checkmark-done',
+    tone: 'success',
+    title: 'Nothing sent yet',
+    description: 'Once a message goes out, you’ll see here who got it.',
+  },
+  cancelled_or_failed: {
+    icon: 'shield-checkmark-outline',
+    tone: 'secondary',
+    title: 'Nothing cancelled or failed',
+    description: 'Messages that you cancel, or that we couldn’t send, show up here.',
+  },
+};
+
+type MessageListPlaceholderProps = {
+  filter: MessageFilter;
+  search: string;
+  query: QueryState<unknown>;
+};
+
+/** Explains why the list has no rows. */
+export function MessageListPlaceholder({ filter, search, query }: MessageListPlaceholderProps) {
+  if (query.error) {
+    return (
+      <ErrorState
+        title="Couldn’t load messages"
+        description={getErrorMessage(query.error)}
+        onRetry={() => void query.refetch()}
+      />
+    );
+  }
+  if (query.isLoading) {
+    return <SkeletonCard rowCount={5} className="mt-11" />;
+  }
+  if (search) {
+    return (
+      <EmptyState
+        icon="search"
+        tone="muted"
+        title="No matches in this tab"
+        description="Try another tab, or a different name, number or word."
+        className="py-8"
+      />
+    );
+  }
+  return <EmptyState className="pt-24" {...EMPTY_STATES[filter]} />;
+}

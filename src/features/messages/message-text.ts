@@ -1,0 +1,56 @@
+import type { Profile } from '@/features/profile/use-profile';
+import type { MessageFailure, OccurrenceSummary, Recipient } from '@/lib/api/types';
+import type { DateFormatter } from '@/lib/dates';
+import { formatPersonName } from '@/lib/phone-numbers';
+import { formatCount } from '@/lib/text';
+import { renderMessageBody } from '@rules/sms-text';
+
+type Addressee = Pick<Recipient, 'name' | 'phoneE164'>;
+
+export function formatRecipientName(recipient: Addressee, profile: Profile): string {
+  return recipient.phoneE164 === profile.phoneE164
+    ? 'Me'
+    : formatPersonName(recipient, profile.region);
+}
+
+/** Returns the body on one line, as the first recipient reads it. */
+export function formatPreview({
+  body,
+  taskTitle,
+  deadline = null,
+  firstRecipient,
+}: {
+  body: string;
+  taskTitle: string | null;
+  deadline?: string | null;
+  firstRecipient: Addressee;
+}): string {
+  const text = renderMessageBody({ body, taskTitle, deadline, recipientName: firstRecipient.name });
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function countDeliveries(occurrence: OccurrenceSummary): number {
+  const { queuedCount, sentCount, deliveredCount, failedCount, cancelledCount } = occurrence;
+  return queuedCount + sentCount + deliveredCount + failedCount + cancelledCount;
+}
+
+/** Returns "7 of 12". */
+export function formatProgress(occurrence: OccurrenceSummary): string {
+  const deliveryCount = countDeliveries(occurrence);
+  return `${deliveryCount - occurrence.queuedCount} of ${deliveryCount}`;
+}
+
+export function formatFailureTitle(deliveryCount: number): string {
+  return `${formatCount(deliveryCount, 'text')} didn’t arrive`;
+}
+
+/** Counts texts, not people: a repeat can fail several times for one recipient. */
+export function formatFailureRecipient(failure: MessageFailure, profile: Profile): string {
+  const name = formatPersonName(failure.firstRecipient, profile.region);
+  return failure.deliveryCount === 1 ? `to ${name}` : `including one to ${name}`;
+}
+
+/** Returns "Today at 9:00 AM" or "Mon, Jan 11 at 9:00 AM". */
+export function formatDayAndTime(instant: string, formatter: DateFormatter): string {
+  return `${formatter.formatDay(instant)} at ${formatter.formatTime(instant)}`;
+}
