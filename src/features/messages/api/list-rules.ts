@@ -53,7 +53,7 @@ export function createComparator(filter: MessageFilter | undefined) {
       compareStrings(first.id, second.id));
 }
 
-function getSortTime(message: MessageSummary, filter: MessageFilter | undefined): string {
+export function getSortTime(message: MessageSummary, filter: MessageFilter | undefined): string {
   if (!filter) {
     return message.createdAt;
   }
