@@ -43,8 +43,5 @@ export function getFieldErrors(error: unknown): Partial<Record<string, string>> 
 /** Returns a sentence in the user's words, also for a code that a newer server added. */
 export function getErrorMessage(error: unknown): string {
   const [fieldMessage] = Object.values(getFieldErrors(error));
-  if (fieldMessage) {
-    return fieldMessage.endsWith('.') ? fieldMessage : `${fieldMessage}.`;
-  }
-  return ERROR_MESSAGES[getErrorCode(error) ?? ''] ?? FALLBACK_ERROR_MESSAGE;
+  return fieldMessage ?? ERROR_MESSAGES[getErrorCode(error) ?? ''] ?? FALLBACK_ERROR_MESSAGE;
 }
