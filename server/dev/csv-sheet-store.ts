@@ -70,7 +70,7 @@ async function readTab(directory: string, title: string): Promise<SheetTab> {
   if (!isUtf8(content)) {
     throw new ApiError('validation_failed', `${fileName} must be saved as UTF-8`);
   }
-  const { data, errors } = Papa.parse<string[]>(content.toString());
+  const { data, errors } = Papa.parse<string[]>(content.toString().replace(/[\r\n]+$/, ''));
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     const rowNumber = (quoteError.row ?? 0) + 1;
@@ -83,10 +83,7 @@ async function readTab(directory: string, title: string): Promise<SheetTab> {
 async function writeFiles(directory: string, tabs: readonly SheetTab[]): Promise<void> {
   const getPath = ({ title }: SheetTab) => path.join(directory, title + EXTENSION);
   for (const tab of tabs) {
-    await writeFile(
-      `${getPath(tab)}.tmp`,
-      `${Papa.unparse(tab.rows, { newline: '\n' }).trimEnd()}\n`,
-    );
+    await writeFile(`${getPath(tab)}.tmp`, `${Papa.unparse(tab.rows, { newline: '\n' })}\n`);
   }
   for (const tab of tabs) await rename(`${getPath(tab)}.tmp`, getPath(tab));
 }

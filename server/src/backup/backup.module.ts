@@ -3,7 +3,6 @@ import { GroupsModule } from '../groups/groups.module.js';
 import { MessagesModule } from '../messages/messages.module.js';
 import { TemplatesModule } from '../templates/templates.module.js';
 import { UsersModule } from '../users/users.module.js';
-import { UsersRepository } from '../users/users.repository.js';
 import { AccountRecordsRepository } from './account-records.repository.js';
 import { BackupController } from './backup.controller.js';
 import { BackupService } from './backup.service.js';
@@ -29,7 +28,6 @@ import { SheetAccessService } from './sheet/sheet-access.service.js';
     RestoreService,
     RestoreWriterService,
     SheetAccessService,
-    UsersRepository,
   ],
 })
 export class BackupModule {}

@@ -1,7 +1,7 @@
 import type { drive_v3 } from '@googleapis/drive';
 import type { sheets_v4 } from '@googleapis/sheets';
 import pRetry from 'p-retry';
-import { addMissingTabs } from '../sheet/sheet-content.js';
+import { addMissingTabs, buildEmptyTab } from '../sheet/sheet-content.js';
 import { isTitleOfDataTab, SPREADSHEET_NAME, TAB_NAMES } from '../sheet/sheet-format.js';
 import type { CellWrite, SheetClient, SheetTab, TabContent } from '../sheet/sheet-store.js';
 import { buildValueRanges, quoteTabTitle } from './a1-ranges.js';
@@ -38,13 +38,13 @@ export class GoogleSheetClient implements SheetClient {
     );
   }
 
-  createSpreadsheet(): Promise<string> {
-    return this.runWithRetry(async (attemptNumber) => {
+  async createSpreadsheet(): Promise<string> {
+    const spreadsheetId = await this.runWithRetry(async (attemptNumber) => {
       // A failed attempt may have created the file.
       const existingId = attemptNumber > 1 ? await this.searchByName() : null;
       if (existingId !== null) return existingId;
 
-      // Naming the first tab avoids Google's default one. `writeTabs` adds the others.
+      // Naming the first tab avoids Google's default one.
       const sheets = [{ properties: { title: TAB_NAMES[0] } }];
       const { data } = await this.spreadsheets.create({
         requestBody: { properties: { title: SPREADSHEET_NAME }, sheets },
@@ -53,6 +53,8 @@ export class GoogleSheetClient implements SheetClient {
       if (!data.spreadsheetId) throw new Error('spreadsheets.create returned no spreadsheetId');
       return data.spreadsheetId;
     });
+    await this.writeTabs(spreadsheetId, TAB_NAMES.map(buildEmptyTab));
+    return spreadsheetId;
   }
 
   readDataTabs(spreadsheetId: string): Promise<SheetTab[]> {
@@ -79,8 +81,11 @@ export class GoogleSheetClient implements SheetClient {
     const initialTabs = await this.runWithRetry(() => this.listTabs(spreadsheetId));
     const tabs = addMissingTabs(requestedTabs, initialTabs);
     const chunks = await splitIntoChunks(tabs);
-    if (chunks.length === 1) {
-      return this.updateTabs(spreadsheetId, (existing) => buildReplaceRequests(tabs, existing));
+    if (chunks.length <= 1) {
+      return this.updateTabs(spreadsheetId, (existing) => [
+        ...buildReplaceRequests(tabs, existing),
+        ...buildStagingCleanupRequests(existing),
+      ]);
     }
 
     // Rows that exceed one request are uploaded to a hidden tab first, so that the replacement

@@ -6,11 +6,21 @@ import { getParentColumn } from './parents.js';
 import type { ParentPlan } from './plan-people.js';
 import type { PlannedRow } from './planned-row.js';
 
-/** Sets the id cell of each added row that has no UUID yet. */
+/**
+ * Sets the id cell of each added row that has no UUID yet. A row that repeats its temporary key
+ * gets the same UUID, so that it stays rejected and is not added by the next restore.
+ */
 export function buildIdWrites(table: Table, plannedRows: PlannedRow<unknown>[]): CellWrite[] {
-  return plannedRows
-    .filter(hasAssignedId)
-    .flatMap(({ row }) => buildCellWrite(table, row, 'id', row.id));
+  const idsByKey = indexAssignedIds(plannedRows);
+  return plannedRows.flatMap((plannedRow) => {
+    const { row } = plannedRow;
+    return buildCellWrite(
+      table,
+      row,
+      'id',
+      hasAssignedId(plannedRow) ? row.id : idsByKey.get(row.key),
+    );
+  });
 }
 
 /**
@@ -19,15 +29,17 @@ export function buildIdWrites(table: Table, plannedRows: PlannedRow<unknown>[]):
  */
 export function buildParentWrites(peopleTable: Table, plan: ParentPlan<unknown>): CellWrite[] {
   const column = getParentColumn(peopleTable);
-  const assignedIdsByKey = new Map(
-    plan.parentRows.filter(hasAssignedId).map(({ row }) => [row.key, row.id]),
-  );
+  const idsByKey = indexAssignedIds(plan.parentRows);
   return plan.personRows.flatMap(({ row, outcome }) => {
     const key = normalizeCellText(row.cells[column]);
     const addedParentId = outcome.value?.storedId ? undefined : outcome.value?.record.parent.id;
-    const parentId = key === '' ? addedParentId : assignedIdsByKey.get(key);
-    return parentId === undefined ? [] : buildCellWrite(peopleTable, row, column, parentId);
+    return buildCellWrite(peopleTable, row, column, key === '' ? addedParentId : idsByKey.get(key));
   });
+}
+
+function indexAssignedIds(plannedRows: PlannedRow<unknown>[]): Map<string, string> {
+  const keyedRows = plannedRows.filter(hasAssignedId).filter(({ row }) => row.key !== '');
+  return new Map(keyedRows.map(({ row }) => [row.key, row.id]));
 }
 
 function hasAssignedId({ row, outcome }: PlannedRow<unknown>): boolean {
@@ -38,9 +50,9 @@ function buildCellWrite(
   table: Table,
   row: TableRow,
   column: ColumnName,
-  value: string,
+  value: string | undefined,
 ): CellWrite[] {
   const columnIndex = table.columns.indexOf(column);
-  if (columnIndex === -1) return [];
+  if (value === undefined || columnIndex === -1) return [];
   return [{ tabTitle: table.title, rowIndex: row.rowNumber - 1, columnIndex, value }];
 }

@@ -17,14 +17,14 @@ export function createGroupLookup(
 
   return (cells) => {
     const name = normalizeCellText(cells.groupName);
-    const namedGroups = byName.get(name) ?? byStoredName.get(name);
+    const namedGroups = byName.get(name);
 
     if (isBlankCell(cells.groupId)) {
       if (name === '') {
         const column = cells.groupName === undefined ? 'groupId' : 'groupName';
         return { error: { code: 'required', column } };
       }
-      const [group, otherGroup] = namedGroups ?? [];
+      const [group, otherGroup] = namedGroups ?? byStoredName.get(name) ?? [];
       if (!group) return { error: { code: 'unknown_parent', column: 'groupName' } };
       if (otherGroup) return { error: { code: 'ambiguous_group_name', column: 'groupName' } };
       return { value: group };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { mapInSlices } from '../time-slices.js';
-import { type CellValue, findTab, TAB_COLUMNS, TAB_NAMES } from './sheet-format.js';
+import { type CellValue, findTab, TAB_COLUMNS, TAB_NAMES, type TabName } from './sheet-format.js';
 import type { CellWrite, SheetTab, TabContent } from './sheet-store.js';
 
 /** Returns a digest that ignores the order of tabs and rows, empty rows and trailing empty cells. */
@@ -39,8 +39,12 @@ export function addMissingTabs(
   return TAB_NAMES.flatMap((title) => {
     const tab = findTab(tabs, title);
     if (tab) return [tab];
-    return findTab(existingTabs, title) ? [] : [{ title, rows: [[...TAB_COLUMNS[title]]] }];
+    return findTab(existingTabs, title) ? [] : [buildEmptyTab(title)];
   });
+}
+
+export function buildEmptyTab(title: TabName): TabContent {
+  return { title, rows: [[...TAB_COLUMNS[title]]] };
 }
 
 export function applyCellWrites(

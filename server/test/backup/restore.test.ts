@@ -1,0 +1,173 @@
+import { describe, expect, it } from 'vitest';
+import { MAX_RESTORE_ROW_COUNT } from '../../src/backup/restore.service.js';
+import { buildMessageRecord, buildTemplateRecord } from '../factories/account-records.js';
+import { buildTab } from '../factories/sheet.js';
+import { createBackedUpAccount, createBackupAccount } from '../support/backup-account.js';
+import { runSchedulerFor } from '../support/run-scheduler.js';
+
+const DAY_MS = 86_400_000;
+const IN_ONE_HOUR = new Date('2027-01-15T09:00Z');
+
+describe('POST /restore/preview', () => {
+  it('counts an edited row as an update and a row without an id as an addition', async () => {
+    const account = await createBackedUpAccount({
+      templates: [buildTemplateRecord(), buildTemplateRecord()],
+    });
+    account.editFirstRow('Templates', { body: 'Edited' });
+    account.appendRow('Templates', { title: 'New', body: 'Added' });
+
+    const preview = await account.previewRestore();
+
+    expect(preview).toMatchObject({
+      addCount: 1,
+      updateCount: 1,
+      unchangedCount: 1,
+      rejections: [],
+    });
+  });
+
+  it('changes neither the records nor the sheet', async () => {
+    const account = await createBackedUpAccount();
+    account.appendRow('Templates', { title: 'New', body: 'Added' });
+
+    await account.previewRestore();
+
+    expect(await account.readRecords()).toMatchObject({ templates: [] });
+    expect(account.readRows('Templates')).toMatchObject([{ id: '' }]);
+  });
+
+  it('answers backup_not_found when no spreadsheet exists', async () => {
+    const { api } = await createBackupAccount();
+
+    const response = await api.post('/restore/preview');
+
+    expect(response.body).toMatchObject({ statusCode: 404, code: 'backup_not_found' });
+  });
+
+  it('refuses a sheet over the row limit', async () => {
+    const { app, user, api } = await createBackupAccount();
+    const rows = Array.from({ length: MAX_RESTORE_ROW_COUNT + 1 }, () => ({ name: 'Bar' }));
+    app.sheetStore.setSpreadsheet(user.id, [buildTab('Groups', rows)]);
+
+    const response = await api.post('/restore/preview');
+
+    expect(response.body).toMatchObject({ statusCode: 422, code: 'too_many_rows' });
+  });
+
+  it('refuses to add messages before the profile is complete', async () => {
+    const account = await createBackedUpAccount({ user: { phoneE164: null } });
+    account.appendRow('Messages', { id: 1, body: 'Text', sendAt: '2027-03-04 09:00' });
+    account.appendRow('Recipients', { messageId: 1, phone: '+14155550132' });
+
+    const response = await account.api.post('/restore/preview');
+
+    expect(response.body).toMatchObject({ statusCode: 409, code: 'profile_incomplete' });
+  });
+});
+
+describe('POST /restore/confirm', () => {
+  it('applies the update and the addition', async () => {
+    const templates = ['A', 'B'].map((title) => buildTemplateRecord({ title, body: 'Original' }));
+    const account = await createBackedUpAccount({ templates });
+    account.editFirstRow('Templates', { body: 'Edited' });
+    account.appendRow('Templates', { title: 'C', body: 'Added' });
+
+    await account.restoreSheet();
+
+    const response = await account.api.get('/templates');
+    expect(response.body).toMatchObject({
+      items: [{ body: 'Edited' }, { body: 'Original' }, { body: 'Added' }],
+    });
+  });
+
+  it('sends a message that was typed in the sheet at its local time', async () => {
+    const account = await createBackedUpAccount({ user: { timeZone: 'America/New_York' } });
+    account.appendRow('Messages', {
+      id: 1,
+      body: 'Hi {first name}',
+      sendAt: '15 Jan 2027 9:00 AM',
+    });
+    account.appendRow('Recipients', { messageId: 1, name: 'Priya Shah', phone: 4155550132 });
+
+    await account.restoreSheet();
+    await runSchedulerFor(account.app, DAY_MS);
+
+    expect(account.app.smsSender.sentMessages).toMatchObject([
+      { to: '+14155550132', body: 'Hi Priya\n- Dana Reyes', sentAt: new Date('2027-01-15T14:00Z') },
+    ]);
+  });
+
+  it('writes the assigned ids to the id and parent cells and to no other cell', async () => {
+    const account = await createBackedUpAccount();
+    account.appendRow('Groups', { id: 1, name: ' Bar ' });
+    account.appendRow('Members', { groupId: 1, phone: 4155550132 });
+
+    await account.restoreSheet();
+
+    const [group] = (await account.readRecords()).groups;
+    expect([...account.readRows('Groups'), ...account.readRows('Members')]).toEqual([
+      { id: group?.id, name: ' Bar ' },
+      { id: group?.members[0]?.id, groupId: group?.id, groupName: '', name: '', phone: 4155550132 },
+    ]);
+  });
+
+  it.each(['=1+1', '+1 for this', '007', '🎉', 'one\ntwo'])(
+    'brings back a deleted template with the body %j',
+    async (body) => {
+      const template = buildTemplateRecord({ body });
+      const account = await createBackedUpAccount({ templates: [template] });
+      await account.api.delete(`/templates/${template.id}`).expect(204);
+
+      await account.restoreSheet();
+
+      expect(await account.readRecords()).toMatchObject({ templates: [template] });
+    },
+  );
+
+  it("does not touch another user's record that has the same id", async () => {
+    const template = buildTemplateRecord();
+    const owner = await createBackupAccount({ templates: [template] });
+    const account = await createBackedUpAccount({ app: owner.app });
+    account.appendRow('Templates', { ...template, body: 'Edited' });
+
+    await account.restoreSheet();
+
+    expect(await owner.readRecords()).toMatchObject({ templates: [template] });
+  });
+
+  it('does not resend a message that was sent after the backup', async () => {
+    const account = await createBackedUpAccount({
+      messages: [buildMessageRecord({ sendAt: IN_ONE_HOUR })],
+    });
+    await runSchedulerFor(account.app, DAY_MS);
+    account.editFirstRow('Messages', { sendAt: '2027-01-16 12:00' });
+
+    await account.restoreSheet();
+    await runSchedulerFor(account.app, DAY_MS);
+
+    expect(account.app.smsSender.sentMessages).toHaveLength(1);
+  });
+
+  it('stops a message whose state cell cancels it', async () => {
+    const account = await createBackedUpAccount({
+      messages: [buildMessageRecord({ sendAt: IN_ONE_HOUR })],
+    });
+    account.editFirstRow('Messages', { state: 'cancelled' });
+
+    await account.restoreSheet();
+    await runSchedulerFor(account.app, DAY_MS);
+
+    expect(account.app.smsSender.sentMessages).toEqual([]);
+  });
+
+  it('leaves nothing to restore after changing the repeat of a message that has run since the backup', async () => {
+    const message = buildMessageRecord({ sendAt: IN_ONE_HOUR, repeat: 'daily' });
+    const account = await createBackedUpAccount({ messages: [message] });
+    await runSchedulerFor(account.app, DAY_MS);
+    account.editFirstRow('Messages', { repeat: 'weekly' });
+
+    await account.restoreSheet();
+
+    expect(await account.previewRestore()).toMatchObject({ changes: [], rejections: [] });
+  });
+});
