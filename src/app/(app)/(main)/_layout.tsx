@@ -9,6 +9,8 @@ export default function MainLayout() {
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="contacts" options={FORM_OPTIONS} />
       <Stack.Screen name="profile" options={FORM_OPTIONS} />
+      <Stack.Screen name="messages/new" options={FORM_OPTIONS} />
+      <Stack.Screen name="messages/[id]/edit" options={FORM_OPTIONS} />
       <Stack.Screen name="templates/new" options={FORM_OPTIONS} />
       <Stack.Screen name="templates/[id]" options={FORM_OPTIONS} />
     </Stack>

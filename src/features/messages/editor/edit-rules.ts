@@ -1,0 +1,33 @@
+import type { Local } from '@/features/sync/types';
+import type { Message, MessageInput } from '@/lib/api/types';
+import { getChangedFields } from '@/lib/use-draft-form';
+
+import { getDisplayedSendAt, type MessageDraft } from './message-draft';
+
+/** Whether `message` can be edited now, or after the occurrence that it is sending. */
+export function hasEditableOccurrence({ state, nextRunAt }: Message): boolean {
+  return state === 'scheduled' || (state === 'sending' && nextRunAt !== null);
+}
+
+/**
+ * Whether `sendAt` is the time that `message` already has and can keep. A passed time can be kept
+ * only by a synced repeat, which the server has moved to its next occurrence.
+ */
+export function canKeepSendAt(message: Local<Message>, sendAt: string, currentTime: Date): boolean {
+  const isSyncedRepeat = message.repeat !== 'none' && !message.pendingChange;
+  return (
+    sendAt === getDisplayedSendAt(message) && (isSyncedRepeat || new Date(sendAt) > currentTime)
+  );
+}
+
+/**
+ * Returns the fields that the user changed, so that an edit made elsewhere to another field is
+ * kept. The time is compared with the current `message`, because a repeat can run during the edit.
+ */
+export function getMessageChanges(
+  input: MessageInput,
+  initialDraft: MessageDraft,
+  message: Message,
+): Partial<MessageInput> {
+  return getChangedFields(input, { ...initialDraft, sendAt: getDisplayedSendAt(message) });
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FormScreen, StackHeader, Text } from '@/components/ui';
+import type { Local } from '@/features/sync/types';
+import { InsertTemplateButton } from '@/features/templates/components/insert-template-button';
+import { SaveAsTemplateButton } from '@/features/templates/components/save-as-template-button';
+import type { Message } from '@/lib/api/types';
+
+import { BodyField } from '../body/body-field';
+import type { MessageDraft } from './message-draft';
+import { MessageFormFooter } from './message-form-footer';
+import { RecipientsField } from './recipients/recipients-field';
+import { ScheduleSection } from './schedule-section';
+import { useMessageForm } from './use-message-form';
+import { useScrollToError } from './use-scroll-to-error';
+
+type MessageFormProps = {
+  title: string;
+  /** Starts the button's label, which ends with the send time. */
+  submitLabel: string;
+  initialDraft: MessageDraft;
+  editedMessage?: Local<Message>;
+  /** Pinned under the header, so that it is seen wherever the form is scrolled to. */
+  banner?: ReactNode;
+};
+
+export function MessageForm({
+  title,
+  submitLabel,
+  initialDraft,
+  editedMessage,
+  banner,
+}: MessageFormProps) {
+  const form = useMessageForm(initialDraft, editedMessage);
+  const { values: draft, errors, updateValues } = form;
+  const { scrollRef, contentRef, recipientsRef, bodyRef, scheduleRef } = useScrollToError(
+    errors,
+    form.failure,
+  );
+
+  return (
+    <FormScreen
+      scrollRef={scrollRef}
+      header={
+        <>
+          <StackHeader isModal title={title} />
+          <View className="px-5">{banner}</View>
+        </>
+      }
+      footer={
+        <MessageFormFooter
+          draft={draft}
+          submitLabel={submitLabel}
+          isSaving={form.isSaving}
+          isDisabled={editedMessage?.state === 'sending'}
+          onSubmit={form.submitForm}
+        />
+      }
+    >
+      <View ref={contentRef} collapsable={false} className="gap-2.5">
+        <View ref={recipientsRef} collapsable={false}>
+          <RecipientsField
+            recipients={draft.recipients}
+            error={errors.recipients}
+            onChange={(recipients) => updateValues({ recipients })}
+          />
+        </View>
+        <View ref={bodyRef} collapsable={false}>
+          <BodyField
+            value={draft.body}
+            renderContext={draft}
+            error={errors.body}
+            onChange={(body) => updateValues({ body })}
+            renderActions={(insertAtCursor) => (
+              <>
+                <InsertTemplateButton onInsert={insertAtCursor} />
+                <SaveAsTemplateButton body={draft.body} />
+              </>
+            )}
+          />
+          <Text variant="caption" color="muted" className="px-0.5 pt-1.5">
+            Everyone gets their own text. Replies won’t reach you.
+          </Text>
+        </View>
+        <View ref={scheduleRef} collapsable={false}>
+          <ScheduleSection draft={draft} errors={errors} onChange={updateValues} />
+        </View>
+      </View>
+      {form.discardSheet}
+    </FormScreen>
+  );
+}

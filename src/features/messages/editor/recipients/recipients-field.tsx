@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { twJoin } from 'tailwind-variants';
+
+import {
+  Card,
+  Divider,
+  Field,
+  showSuccessToast,
+  Text,
+  TextButton,
+  Touchable,
+} from '@/components/ui';
+import { NumberSheet } from '@/features/contacts/number-sheet';
+import { pickContacts } from '@/features/contacts/pick-contacts';
+import { GroupPickerSheet } from '@/features/groups/group-picker-sheet';
+import { useProfile } from '@/features/profile/use-profile';
+import type { Group } from '@/lib/api/types';
+import { formatCount } from '@/lib/text';
+
+import { RecentStrip } from './recent-strip';
+import { RecipientChips } from './recipient-chips';
+import {
+  addRecipients,
+  applySelection,
+  hasPhoneNumber,
+  type RecipientsProps,
+} from './recipient-list';
+
+export function RecipientsField({
+  recipients,
+  error,
+  onChange,
+}: RecipientsProps & { error?: string }) {
+  const { displayName, phoneE164 } = useProfile();
+  const [openSheet, setOpenSheet] = useState<'number' | 'group' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  async function addFromContacts() {
+    const selection = await pickContacts({ selected: recipients });
+    if (selection) {
+      onChange(applySelection(recipients, selection));
+    }
+  }
+
+  function addGroup({ id, members }: Group) {
+    const mergedRecipients = addRecipients(recipients, members, id);
+    const overlapCount = recipients.length + members.length - mergedRecipients.length;
+    onChange(mergedRecipients);
+    if (overlapCount > 0) {
+      const subject = formatCount(overlapCount, 'person was', 'people were');
+      showSuccessToast(`${subject} already added. Nobody gets it twice.`);
+    }
+  }
+
+  return (
+    <>
+      <Field error={error}>
+        <Card className={twJoin(error && 'border-danger')}>
+          <View className="flex-row gap-2 py-1.5">
+            <Text color="muted" className="pt-3">
+              To
+            </Text>
+            <View className="flex-1 flex-row flex-wrap gap-x-2">
+              <RecipientChips recipients={recipients} onChange={onChange} />
+              <Touchable
+                aria-label="Type a number"
+                onPress={() => setOpenSheet('number')}
+                className="min-h-11 grow justify-center"
+              >
+                <Text color="muted">{recipients.length > 0 ? '+ Number' : 'Type a number'}</Text>
+              </Touchable>
+            </View>
+          </View>
+          <Divider className="-mx-3.5" />
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <TextButton
+              label="Add from contacts"
+              icon="person-add-outline"
+              onPress={() => void addFromContacts()}
+            />
+            <TextButton
+              label="Add group"
+              icon="people-outline"
+              onPress={() => setOpenSheet('group')}
+            />
+            <TextButton
+              label="Myself"
+              icon="person-outline"
+              isDisabled={hasPhoneNumber(recipients, phoneE164)}
+              onPress={() =>
+                onChange(addRecipients(recipients, [{ name: displayName, phoneE164 }]))
+              }
+            />
+          </View>
+        </Card>
+      </Field>
+      <RecentStrip recipients={recipients} onChange={onChange} />
+      <NumberSheet
+        isOpen={openSheet === 'number'}
+        onClose={closeSheet}
+        onAdd={(person) => onChange(addRecipients(recipients, [person]))}
+      />
+      <GroupPickerSheet isOpen={openSheet === 'group'} onClose={closeSheet} onSelect={addGroup} />
+    </>
+  );
+}

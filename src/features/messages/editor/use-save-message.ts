@@ -1,0 +1,35 @@
+import { showSuccessToast, showErrorToast } from '@/components/ui';
+import { useDateFormatter } from '@/features/profile/use-profile';
+import type { MessageInput } from '@/lib/api/types';
+
+import { useCreateMessage, useUpdateMessage } from '../api';
+import { getFirstRunAt, type Schedule } from '../schedule/schedule';
+import { formatShortDateTime } from '../schedule/schedule-text';
+
+/** Saves a message, and tells the user whether the server has it. */
+export function useSaveMessage() {
+  const formatter = useDateFormatter();
+  const createMutation = useCreateMessage();
+  const updateMutation = useUpdateMessage();
+
+  async function createMessage(input: MessageInput & Schedule) {
+    const { status } = await createMutation.mutateAsync(input);
+    if (status === 'synced') {
+      const firstRunAt = getFirstRunAt(input, formatter.timeZone) ?? input.sendAt;
+      showSuccessToast(`Scheduled for ${formatShortDateTime(firstRunAt, formatter)}`);
+    } else {
+      showErrorToast('Saved on this phone. It isn’t scheduled until you reconnect.');
+    }
+  }
+
+  async function updateMessage(id: string, changes: Partial<MessageInput>) {
+    const { status } = await updateMutation.mutateAsync({ id, ...changes });
+    if (status === 'synced') {
+      showSuccessToast('Changes saved');
+    } else {
+      showErrorToast('Saved on this phone. Your changes don’t apply until you reconnect.');
+    }
+  }
+
+  return { createMessage, updateMessage };
+}
