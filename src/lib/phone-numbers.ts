@@ -1,6 +1,7 @@
-import { z } from 'zod';
-import { normalizePhoneNumber, type PhoneNumberError } from '@rules/phone-number';
 import { type CountryCode, parsePhoneNumberWithError } from 'libphonenumber-js/max';
+import { z } from 'zod';
+
+import { normalizePhoneNumber, type PhoneNumberError } from '@rules/phone-number';
 
 /** A number as typed, with the region that a national number is read in. */
 export type PhoneInput = { region: CountryCode; text: string };

@@ -26,13 +26,22 @@ const CONTENT_COLORS = {
 
 type ChipProps = Partial<TouchableProps> & {
   label: string;
+  /** Stays visible when `label` is truncated. */
+  suffix?: string;
   variant?: keyof typeof CONTENT_COLORS;
   icon?: IconName;
   trailingIcon?: IconName;
 };
 
 /** Drawn 36 points high inside a 44-point touch target, so wrapped rows need no vertical gap. */
-export function Chip({ label, variant = 'filled', icon, trailingIcon, ...props }: ChipProps) {
+export function Chip({
+  label,
+  suffix,
+  variant = 'filled',
+  icon,
+  trailingIcon,
+  ...props
+}: ChipProps) {
   const color = CONTENT_COLORS[variant];
 
   return (
@@ -42,6 +51,11 @@ export function Chip({ label, variant = 'filled', icon, trailingIcon, ...props }
         <Text variant="label" color={color} numberOfLines={1} className="shrink">
           {label}
         </Text>
+        {suffix ? (
+          <Text variant="label" color={color}>
+            {suffix}
+          </Text>
+        ) : null}
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
       </View>
     </Touchable>

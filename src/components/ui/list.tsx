@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type Ref, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { Spinner } from './spinner';
@@ -8,6 +8,7 @@ import { SCREEN_PADDING, useThemeColor } from './theme';
 type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
   /** Enables pull to refresh. The indicator shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Item>>;
   isLoadingMore?: boolean;
   bottomInset?: number;
 };

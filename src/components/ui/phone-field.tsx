@@ -1,9 +1,9 @@
-import { normalizePhoneNumber } from '@rules/phone-number';
 import { getCountryCallingCode } from 'libphonenumber-js/max';
 import { useState } from 'react';
 
 import { getCountryName, searchCountries } from '@/lib/countries';
 import { createPhoneInput, type PhoneInput } from '@/lib/phone-numbers';
+import { normalizePhoneNumber } from '@rules/phone-number';
 
 import { Icon } from './icon';
 import { OptionRow } from './option-row';

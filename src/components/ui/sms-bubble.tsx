@@ -14,12 +14,20 @@ const getBubbleClasses = tv({
   },
 });
 
-type SmsBubbleProps = { variant: 'outgoing' | 'scheduled' | 'incoming'; text: string };
+type SmsBubbleProps = {
+  variant: 'outgoing' | 'scheduled' | 'incoming';
+  text: string;
+  numberOfLines?: number;
+};
 
-export function SmsBubble({ variant, text }: SmsBubbleProps) {
+export function SmsBubble({ variant, text, numberOfLines }: SmsBubbleProps) {
   return (
     <View className={getBubbleClasses({ variant })}>
-      <Text selectable color={variant === 'outgoing' ? 'on-primary' : 'foreground'}>
+      <Text
+        selectable={numberOfLines === undefined}
+        numberOfLines={numberOfLines}
+        color={variant === 'outgoing' ? 'on-primary' : 'foreground'}
+      >
         {text}
       </Text>
     </View>

@@ -6,16 +6,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './icon';
 import { Text } from './text';
 
+type ToastTone = 'success' | 'warning' | 'danger';
+
 export function showSuccessToast(message: string) {
-  showMessage({ message, type: 'success', duration: 2500 });
-  AccessibilityInfo.announceForAccessibility(message);
+  showToast(message, 'success');
   void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
 }
 
+export function showWarningToast(message: string) {
+  showToast(message, 'warning');
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+}
+
 export function showErrorToast(message: string) {
-  showMessage({ message, type: 'danger', duration: 5000 });
-  AccessibilityInfo.announceForAccessibility(message);
+  showToast(message, 'danger');
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+}
+
+function showToast(message: string, tone: ToastTone) {
+  showMessage({ message, type: tone, duration: tone === 'success' ? 2500 : 5000 });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Toasts let touches through, so that one never blocks the header under it. */
@@ -29,7 +39,7 @@ export function ToastHost() {
 
 function Toast({ message }: MessageComponentProps) {
   const insets = useSafeAreaInsets();
-  const isError = message.type === 'danger';
+  const tone = message.type as ToastTone;
 
   return (
     <View className="px-4" style={{ paddingTop: Math.max(insets.top, 8) }}>
@@ -37,10 +47,7 @@ function Toast({ message }: MessageComponentProps) {
         role="status"
         className="min-h-[52px] flex-row items-center gap-2.5 rounded-2xl border border-border bg-selected px-4 py-3 shadow-lg"
       >
-        <Icon
-          name={isError ? 'alert-circle' : 'checkmark-circle'}
-          color={isError ? 'danger' : 'success'}
-        />
+        <Icon name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color={tone} />
         <Text variant="label" className="shrink">
           {message.message}
         </Text>

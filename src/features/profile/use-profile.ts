@@ -1,4 +1,3 @@
-import { getPhoneRegion } from '@rules/phone-number';
 import type { CountryCode } from 'libphonenumber-js/max';
 import { createContext, use, useMemo } from 'react';
 
@@ -6,6 +5,7 @@ import type { User } from '@/lib/api/types';
 import { createDateFormatter, type DateFormatter } from '@/lib/dates';
 import { getDeviceRegion, isDeviceClock24Hour } from '@/lib/locale';
 import { useCurrentTime } from '@/lib/use-current-time';
+import { getPhoneRegion } from '@rules/phone-number';
 
 /** A user who has finished Profile setup. National numbers are read and shown in `region`. */
 export type Profile = User & { phoneE164: string; region: CountryCode };
