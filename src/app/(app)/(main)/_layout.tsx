@@ -8,6 +8,8 @@ export default function MainLayout() {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="contacts" options={FORM_OPTIONS} />
+      <Stack.Screen name="groups/new" options={FORM_OPTIONS} />
+      <Stack.Screen name="groups/[id]" options={FORM_OPTIONS} />
       <Stack.Screen name="profile" options={FORM_OPTIONS} />
       <Stack.Screen name="messages/new" options={FORM_OPTIONS} />
       <Stack.Screen name="messages/[id]/edit" options={FORM_OPTIONS} />

@@ -52,6 +52,7 @@ export function ContactList({
   return (
     <>
       <List
+        ref={listRef}
         data={items}
         keyExtractor={getItemKey}
         getItemType={(item) => typeof item}

@@ -7,6 +7,7 @@ import { renderContactPicker } from '@/test/render-contact-picker';
 
 jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));
+jest.useFakeTimers();
 
 const AMARA = buildDeviceContact('Amara Obi', '4155550164');
 const DANIEL = buildDeviceContact('Daniel Kim', '5105550148');

@@ -9,6 +9,7 @@ import { pickContacts } from '../pick-contacts';
 
 jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));
+jest.useFakeTimers();
 
 const AMARA = { name: 'Amara Obi', phoneE164: '+14155550164' };
 const DANIEL = { name: 'Daniel Kim', phoneE164: '+15105550148' };

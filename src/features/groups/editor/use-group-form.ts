@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { showErrorToast, showSuccessToast, useDiscardGuard } from '@/components/ui';
+import { diffPeople, type Person } from '@/features/contacts/person';
+import type { Group } from '@/lib/api/types';
+import { useDraftForm } from '@/lib/use-draft-form';
+import { MAX_NAME_LENGTH, MAX_RECIPIENT_COUNT } from '@rules/limits';
+
+import { useCreateGroup, useFetchGroupUsage, useUpdateGroup } from '../api';
+
+const groupSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Give the group a name.')
+    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+  members: z
+    .array(z.object({ name: z.string(), phoneE164: z.string() }))
+    .max(MAX_RECIPIENT_COUNT, `A group holds up to ${MAX_RECIPIENT_COUNT} people.`),
+});
+
+type GroupValues = z.infer<typeof groupSchema>;
+
+/** A saved change of members that `messageCount` scheduled messages do not have yet. */
+export type MemberChange = {
+  groupId: string;
+  added: Person[];
+  removed: Person[];
+  messageCount: number;
+};
+
+/** Without `group`, which another device may have deleted during the edit, saving creates one. */
+export function useGroupForm(group: Group | undefined) {
+  const createGroup = useCreateGroup();
+  const updateGroup = useUpdateGroup();
+  const fetchGroupUsage = useFetchGroupUsage();
+  const [memberChange, setMemberChange] = useState<MemberChange>();
+  const form = useDraftForm<GroupValues, GroupValues>({
+    initialValues: { name: group?.name ?? '', members: group?.members ?? [] },
+    schema: groupSchema,
+    onSave: (input) => (group ? saveExistingGroup(group, input) : saveNewGroup(input)),
+  });
+  const { discardSheet, closeForm } = useDiscardGuard(form.isDirty);
+
+  function finishSave(toastMessage: string) {
+    showSuccessToast(toastMessage);
+    closeForm();
+  }
+
+  async function saveNewGroup(input: GroupValues) {
+    await createGroup.mutateAsync(input);
+    finishSave('Group created');
+  }
+
+  async function saveExistingGroup({ id, members }: Group, input: GroupValues) {
+    const { status } = await updateGroup.mutateAsync({ id, ...input });
+    const { added, removed } = diffPeople(members, input.members);
+
+    if (added.length === 0 && removed.length === 0) {
+      finishSave('Group saved');
+    } else if (status === 'queued') {
+      finishSave('Saved offline. Scheduled messages keep their recipients.');
+    } else {
+      await offerMemberChange({ groupId: id, added, removed });
+    }
+  }
+
+  async function offerMemberChange(change: Omit<MemberChange, 'messageCount'>) {
+    try {
+      const { messageCount } = await fetchGroupUsage.mutateAsync(change.groupId);
+      if (messageCount > 0) {
+        setMemberChange({ ...change, messageCount });
+      } else {
+        finishSave('Group saved');
+      }
+    } catch {
+      showErrorToast(
+        'Group saved, but we couldn’t check its scheduled messages. They keep their recipients.',
+      );
+      closeForm();
+    }
+  }
+
+  return { ...form, memberChange, discardSheet, closeForm };
+}
