@@ -1,4 +1,4 @@
-import { GoogleSignin, isSuccessResponse } from '@react-native-google-signin/google-signin';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
 import type { GoogleAuth } from '@/lib/services';
 
@@ -23,7 +23,7 @@ export function createGoogleAuth(clientIds: {
       await GoogleSignin.signOut();
 
       const response = await GoogleSignin.signIn();
-      if (!isSuccessResponse(response)) {
+      if (response.type === 'cancelled') {
         return null;
       }
       const { idToken, serverAuthCode } = response.data;

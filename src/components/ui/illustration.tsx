@@ -1,13 +1,11 @@
 import { View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { Icon, type IconName } from './icon';
 import { type Tone, useThemeColor } from './theme';
 
 /** Two speech bubbles, the front one holding `icon`. */
 export function Illustration({ icon, tone }: { icon: IconName; tone: Tone }) {
-  const lineColor = useThemeColor('elevated');
-
   return (
     <View aria-hidden className="h-[120px] w-[200px]">
       <Svg width={200} height={120}>
@@ -17,8 +15,12 @@ export function Illustration({ icon, tone }: { icon: IconName; tone: Tone }) {
             fill={useThemeColor('card')}
             stroke={useThemeColor('border')}
           />
-          <Rect x={19} y={22} width={110} height={7} rx={3.5} fill={lineColor} />
-          <Rect x={19} y={37} width={66} height={7} rx={3.5} fill={lineColor} />
+          <Path
+            d="M22 25h104M22 41h60"
+            stroke={useThemeColor('elevated')}
+            strokeWidth={7}
+            strokeLinecap="round"
+          />
         </G>
         <Path
           d="M73 60h104a18 18 0 0 1 18 18v30a4 4 0 0 1-4 4H73a18 18 0 0 1-18-18V78a18 18 0 0 1 18-18Z"

@@ -1,5 +1,3 @@
-import { useStore } from '@tanstack/react-form';
-
 import {
   Banner,
   Button,
@@ -17,13 +15,12 @@ import { useProfileForm } from './use-profile-form';
 
 export function EditProfileScreen() {
   const { displayName, phoneE164, region, timeZone } = useProfile();
-  const { form, isSaving, serverErrors } = useProfileForm(
+  const form = useProfileForm(
     { displayName, phoneE164: createPhoneInput(phoneE164, region), timeZone },
     handleSaved,
   );
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
-  const selectedTimeZone = useStore(form.store, (state) => state.values.timeZone);
-  const { discardSheet, closeForm } = useDiscardGuard(isDirty);
+  const selectedTimeZone = form.values.timeZone;
+  const { discardSheet, closeForm } = useDiscardGuard(form.isDirty);
 
   function handleSaved() {
     showSuccessToast('Profile saved');
@@ -33,11 +30,11 @@ export function EditProfileScreen() {
   return (
     <FormScreen
       header={<StackHeader isModal title="Profile" />}
-      footer={<Button label="Save" isLoading={isSaving} onPress={() => void form.handleSubmit()} />}
+      footer={<Button label="Save" isLoading={form.isSaving} onPress={form.submitForm} />}
     >
       <ProfileFields
         form={form}
-        serverErrors={serverErrors}
+
         timeZoneNotice={
           selectedTimeZone !== timeZone && (
             <Banner

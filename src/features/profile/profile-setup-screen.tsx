@@ -10,7 +10,7 @@ import { useProfileForm } from './use-profile-form';
 export function ProfileSetupScreen() {
   const user = useUser();
   const signOut = useSignOut();
-  const { form, isSaving, serverErrors } = useProfileForm({
+  const form = useProfileForm({
     displayName: user.displayName,
     phoneE164: { region: getDeviceRegion(), text: '' },
     timeZone: getDeviceTimeZone(),
@@ -18,9 +18,7 @@ export function ProfileSetupScreen() {
 
   return (
     <FormScreen
-      footer={
-        <Button label="Continue" isLoading={isSaving} onPress={() => void form.handleSubmit()} />
-      }
+      footer={<Button label="Continue" isLoading={form.isSaving} onPress={form.submitForm} />}
     >
       <Text role="heading" variant="title" className="pt-7">
         Set up your profile
@@ -28,7 +26,7 @@ export function ProfileSetupScreen() {
       <Text color="muted" className="pt-2.5 pb-5">
         Texts come from Sendcue’s number, so we sign them with your name. Replies won’t reach you.
       </Text>
-      <ProfileFields form={form} serverErrors={serverErrors} />
+      <ProfileFields form={form} />
       <Text variant="caption" color="muted" className="pt-6 text-center">
         Signed in as {user.email}
       </Text>

@@ -1,9 +1,7 @@
-import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { z } from 'zod';
 
-import { showErrorToast } from '@/components/ui';
-import { getErrorMessage, getFieldErrors } from '@/lib/api/errors';
 import { phoneInputSchema } from '@/lib/phone-numbers';
+import { useDraftForm } from '@/lib/use-draft-form';
 import { MAX_NAME_LENGTH } from '@rules/limits';
 
 import { useUpdateProfile } from './api';
@@ -21,25 +19,17 @@ const profileFormSchema = z.object({
 export type ProfileForm = ReturnType<typeof useProfileForm>;
 
 export function useProfileForm(
-  defaultValues: z.input<typeof profileFormSchema>,
+  initialValues: z.input<typeof profileFormSchema>,
   onSaved?: () => void,
 ) {
   const updateProfile = useUpdateProfile();
 
-  const form = useForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: profileFormSchema },
-    onSubmit: ({ value }) =>
-      updateProfile.mutate(profileFormSchema.parse(value), {
-        onSuccess: onSaved,
-        onError: (error) => showErrorToast(getErrorMessage(error)),
-      }),
+  return useDraftForm({
+    initialValues,
+    schema: profileFormSchema,
+    onSave: async (request) => {
+      await updateProfile.mutateAsync(request);
+      onSaved?.();
+    },
   });
-
-  return {
-    form,
-    isSaving: updateProfile.isPending,
-    serverErrors: getFieldErrors(updateProfile.error),
-  };
 }

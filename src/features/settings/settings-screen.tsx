@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { ScrollView } from 'react-native';
 
 import { Screen, TabHeader, Text } from '@/components/ui';
+import { BackupSection } from '@/features/backup/backup-section';
 import { OfflineBanner } from '@/features/sync/offline-banner';
 
 import { AccountSection } from './components/account-section';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
         <OfflineBanner className="mb-3" />
         <ProfileCard />
         <SendingSection />
+        <BackupSection />
         <AccountSection />
         <Text variant="caption" color="muted" className="pt-5 text-center">
           Sendcue {Constants.expoConfig?.version}

@@ -7,56 +7,40 @@ import { formatSignature } from '@rules/sms-text';
 import type { ProfileForm } from '../use-profile-form';
 import { TimeZoneField } from './time-zone-field';
 
-type ProfileFieldsProps = Pick<ProfileForm, 'form' | 'serverErrors'> & {
-  timeZoneNotice?: ReactNode;
-};
+type ProfileFieldsProps = { form: ProfileForm; timeZoneNotice?: ReactNode };
 
-export function ProfileFields({ form, serverErrors, timeZoneNotice }: ProfileFieldsProps) {
+export function ProfileFields({ form, timeZoneNotice }: ProfileFieldsProps) {
+  const { values, updateValues } = form;
+  // A number is invalid until its last digit, so errors wait for the first attempt to save.
+  const errors = form.failure ? form.errors : {};
+  const signature = formatSignature(values.displayName.trim() || 'Your name');
+
   return (
     <View className="gap-5">
-      <form.Field name="displayName">
-        {({ state, handleChange }) => (
-          <TextField
-            label="Your name"
-            autoComplete="name"
-            autoCapitalize="words"
-            value={state.value}
-            error={state.meta.errors[0]?.message ?? serverErrors.displayName}
-            onChangeText={handleChange}
-          />
-        )}
-      </form.Field>
-      <form.Field name="phoneE164">
-        {({ state, handleChange }) => (
-          <PhoneField
-            label="Your mobile number"
-            autoComplete="tel"
-            value={state.value}
-            error={state.meta.errors[0]?.message ?? serverErrors.phoneE164}
-            onChange={handleChange}
-          />
-        )}
-      </form.Field>
-      <form.Field name="timeZone">
-        {({ state, handleChange }) => (
-          <TimeZoneField
-            value={state.value}
-            error={serverErrors.timeZone}
-            onChange={handleChange}
-          />
-        )}
-      </form.Field>
+      <TextField
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        value={values.displayName}
+        error={errors.displayName}
+        onChangeText={(displayName) => updateValues({ displayName })}
+      />
+      <PhoneField
+        label="Your mobile number"
+        autoComplete="tel"
+        value={values.phoneE164}
+        error={errors.phoneE164}
+        onChange={(phoneE164) => updateValues({ phoneE164 })}
+      />
+      <TimeZoneField
+        value={values.timeZone}
+        error={errors.timeZone}
+        onChange={(timeZone) => updateValues({ timeZone })}
+      />
       {timeZoneNotice}
       <Field label="What people will see">
         <Card className="py-3.5">
-          <form.Subscribe selector={(state) => state.values.displayName.trim() || 'Your name'}>
-            {(displayName) => (
-              <SmsBubble
-                variant="incoming"
-                text={`Team meeting moved to 3 PM.\n${formatSignature(displayName)}`}
-              />
-            )}
-          </form.Subscribe>
+          <SmsBubble variant="incoming" text={`Team meeting moved to 3 PM.\n${signature}`} />
         </Card>
       </Field>
     </View>
