@@ -1,4 +1,5 @@
-import type { Delivery, Message, Occurrence, Recipient } from '@/lib/api/types';
+import type { Delivery, Message, Occurrence, Recipient, User } from '@/lib/api/types';
+import { renderSmsText } from '@rules/sms-text';
 
 import { isFailure } from './delivery-status';
 
@@ -13,51 +14,39 @@ export type SectionModes = Partial<Record<string, SectionMode>>;
 type RowContent =
   | { type: 'recipient'; recipient: Recipient }
   | { type: 'delivery'; delivery: Delivery }
+  | { type: 'formerText'; text: string }
   | { type: 'occurrenceToggle'; occurrence: Occurrence; isExpanded: boolean }
   | { type: 'controls'; totalCount: number; nextMode: SectionMode | null; hasResend: boolean };
 
-export type CardRow = RowContent & {
-  key: string;
-  sectionKey: string;
-  isFirst: boolean;
-  isLast: boolean;
-};
+type ItemKeys = { key: string; sectionKey: string };
+
+export type CardRow = RowContent & ItemKeys & { isFirst: boolean; isLast: boolean };
 
 export type DetailItem =
   | CardRow
-  | { type: 'recipientsHeader'; key: string; sectionKey: string; recipientCount: number }
-  | { type: 'occurrenceHeader'; key: string; sectionKey: string; occurrence: Occurrence };
+  | (ItemKeys & { type: 'recipientsHeader'; message: Message })
+  | (ItemKeys & { type: 'occurrenceHeader'; occurrence: Occurrence });
 
-type DetailItemOptions = {
+type DetailState = {
   message: Message;
+  sender: User;
   occurrences: Occurrence[];
   modes: SectionModes;
   hasResend: boolean;
 };
 
 /** Flattens the recipients and occurrences, so that one list virtualizes all of their rows. */
-export function buildDetailItems({
-  message,
-  occurrences,
-  modes,
-  hasResend,
-}: DetailItemOptions): DetailItem[] {
-  const [latestOccurrence, ...earlierOccurrences] = occurrences;
+export function buildDetailItems(state: DetailState): DetailItem[] {
+  const [latestOccurrence, ...earlierOccurrences] = state.occurrences;
 
   return [
-    ...(listsSameRecipients(message, latestOccurrence)
-      ? []
-      : buildRecipientItems(message, modes[RECIPIENTS_SECTION_KEY])),
-    ...(latestOccurrence
-      ? buildLatestItems(latestOccurrence, hasResend, modes[latestOccurrence.occurrenceAt])
-      : []),
-    ...earlierOccurrences.flatMap((occurrence) =>
-      buildEarlierItems(occurrence, modes[occurrence.occurrenceAt]),
-    ),
+    ...(hasSameRecipients(state.message, latestOccurrence) ? [] : buildRecipientItems(state)),
+    ...(latestOccurrence ? buildLatestItems(latestOccurrence, state) : []),
+    ...earlierOccurrences.flatMap((occurrence) => buildEarlierItems(occurrence, state)),
   ];
 }
 
-function listsSameRecipients(message: Message, occurrence: Occurrence | undefined): boolean {
+function hasSameRecipients(message: Message, occurrence: Occurrence | undefined): boolean {
   const phones = new Set(occurrence?.deliveries.map((delivery) => delivery.phoneE164));
   return (
     phones.size === message.recipientCount &&
@@ -65,89 +54,100 @@ function listsSameRecipients(message: Message, occurrence: Occurrence | undefine
   );
 }
 
-function buildRecipientItems(
-  { recipients, recipientCount }: Message,
-  mode: SectionMode = 'preview',
-): DetailItem[] {
+function buildRecipientItems({ message, occurrences, modes }: DetailState): DetailItem[] {
   const sectionKey = RECIPIENTS_SECTION_KEY;
-  const rows = recipients.map((recipient): RowContent => ({ type: 'recipient', recipient }));
+  const rows = message.recipients.map((recipient): RowContent => ({
+    type: 'recipient',
+    recipient,
+  }));
+  const isOnlySection = occurrences.length === 0;
 
   return [
-    { type: 'recipientsHeader', key: sectionKey, sectionKey, recipientCount },
-    ...buildCard(sectionKey, limitRows(rows, { mode, previewRowCount: MIN_PREVIEW_ROW_COUNT })),
+    { type: 'recipientsHeader', key: sectionKey, sectionKey, message },
+    ...buildCard(sectionKey, isOnlySection ? rows : truncateRows(rows, modes[sectionKey])),
   ];
 }
 
-function buildLatestItems(
-  occurrence: Occurrence,
-  hasResend: boolean,
-  mode: SectionMode = 'preview',
-): DetailItem[] {
+function buildLatestItems(occurrence: Occurrence, state: DetailState): DetailItem[] {
+  const { message, modes, hasResend } = state;
   const sectionKey = occurrence.occurrenceAt;
+  const rows = buildDeliveryRows(occurrence);
+  const hasContentBelow = message.repeat !== 'none' || hasResend;
 
   return [
     { type: 'occurrenceHeader', key: sectionKey, sectionKey, occurrence },
-    ...buildCard(sectionKey, buildDeliveryRows(occurrence, mode, hasResend)),
+    ...buildCard(sectionKey, [
+      // Without a next occurrence, the bubble already shows this occurrence's text.
+      ...(message.nextRunAt ? buildFormerTextRows(occurrence, state) : []),
+      ...(hasContentBelow ? truncateRows(rows, modes[sectionKey], hasResend) : rows),
+    ]),
   ];
 }
 
-/** An occurrence with a failure starts expanded, because opening the message acknowledges it. */
-function buildEarlierItems(
-  occurrence: Occurrence,
-  mode: SectionMode = occurrence.failedCount > 0 ? 'preview' : 'collapsed',
-): DetailItem[] {
+function buildEarlierItems(occurrence: Occurrence, state: DetailState): DetailItem[] {
+  const sectionKey = occurrence.occurrenceAt;
+  // An occurrence with a failure starts expanded, because opening the message acknowledges it.
+  const mode = state.modes[sectionKey] ?? (occurrence.failedCount > 0 ? 'preview' : 'collapsed');
   const isExpanded = mode !== 'collapsed';
+  const rows = isExpanded
+    ? [
+        ...buildFormerTextRows(occurrence, state),
+        ...truncateRows(buildDeliveryRows(occurrence), mode),
+      ]
+    : [];
 
-  return buildCard(occurrence.occurrenceAt, [
-    { type: 'occurrenceToggle', occurrence, isExpanded },
-    ...(isExpanded ? buildDeliveryRows(occurrence, mode) : []),
-  ]);
+  return buildCard(sectionKey, [{ type: 'occurrenceToggle', occurrence, isExpanded }, ...rows]);
+}
+
+/** Returns a row with the occurrence's text if the message has been edited since. */
+function buildFormerTextRows(
+  { deliveries: [delivery] }: Occurrence,
+  { message, sender }: DetailState,
+): RowContent[] {
+  return delivery && delivery.text !== renderSmsText({ ...message, sender, recipient: delivery })
+    ? [{ type: 'formerText', text: delivery.text }]
+    : [];
 }
 
 /** Orders failures first, then retries, then the rest in sending order. */
-function buildDeliveryRows(
-  { deliveries }: Occurrence,
-  mode: SectionMode,
-  hasResend = false,
-): RowContent[] {
-  const isRetrying = ({ state, error }: Delivery) => state === 'queued' && error !== null;
-  const problems = [...deliveries.filter(isFailure), ...deliveries.filter(isRetrying)];
-  const others = deliveries.filter((delivery) => !isFailure(delivery) && !isRetrying(delivery));
-  const rows = [...problems, ...others].map((delivery): RowContent => ({
-    type: 'delivery',
-    delivery,
-  }));
-  const previewRowCount = Math.min(
-    Math.max(problems.length, MIN_PREVIEW_ROW_COUNT),
-    MAX_PREVIEW_ROW_COUNT,
-  );
-
-  return limitRows(rows, { mode, previewRowCount, hasResend });
+function buildDeliveryRows({ deliveries }: Occurrence): RowContent[] {
+  return [
+    ...deliveries.filter(isFailure),
+    ...deliveries.filter(isRetrying),
+    ...deliveries.filter((delivery) => !hasProblem(delivery)),
+  ].map((delivery) => ({ type: 'delivery', delivery }));
 }
 
-type RowLimit = { mode: SectionMode; previewRowCount: number; hasResend?: boolean };
+function isRetrying({ state, error }: Delivery): boolean {
+  return state === 'queued' && error !== null;
+}
 
-function limitRows(
+function hasProblem(delivery: Delivery): boolean {
+  return isFailure(delivery) || isRetrying(delivery);
+}
+
+/** Keeps the rows that `mode` shows, and appends the row with Show all and Resend. */
+function truncateRows(
   rows: RowContent[],
-  { mode, previewRowCount, hasResend = false }: RowLimit,
+  mode: SectionMode = 'preview',
+  hasResend = false,
 ): RowContent[] {
-  // The control that would reveal a single row takes as much space as that row.
-  const isTruncatable = rows.length > previewRowCount + 1;
-  const isTruncated = isTruncatable && mode !== 'full';
-  const visibleRows = isTruncated ? rows.slice(0, previewRowCount) : rows;
-  if (!isTruncatable && !hasResend) {
-    return visibleRows;
+  const problemCount = rows.filter(
+    (row) => row.type === 'delivery' && hasProblem(row.delivery),
+  ).length;
+  const previewRowCount = Math.min(
+    Math.max(problemCount, MIN_PREVIEW_ROW_COUNT),
+    MAX_PREVIEW_ROW_COUNT,
+  );
+  const controls = { type: 'controls', totalCount: rows.length, hasResend } as const;
+
+  // A control that reveals a single row would take as much space as that row.
+  if (rows.length <= previewRowCount + 1) {
+    return hasResend ? [...rows, { ...controls, nextMode: null }] : rows;
   }
-  const toggledMode = isTruncated ? 'full' : 'preview';
-  return [
-    ...visibleRows,
-    {
-      type: 'controls',
-      totalCount: rows.length,
-      nextMode: isTruncatable ? toggledMode : null,
-      hasResend,
-    },
-  ];
+  return mode === 'full'
+    ? [...rows, { ...controls, nextMode: 'preview' }]
+    : [...rows.slice(0, previewRowCount), { ...controls, nextMode: 'full' }];
 }
 
 function buildCard(sectionKey: string, rows: RowContent[]): CardRow[] {

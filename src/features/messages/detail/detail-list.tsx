@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner, List, SkeletonCard, Spinner, TextButton } from '@/components/ui';
+import { useProfile } from '@/features/profile/use-profile';
 import { OfflineBanner } from '@/features/sync/offline-banner';
 import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
@@ -34,10 +35,12 @@ export function DetailList({
   children,
 }: DetailListProps) {
   const listRef = useRef<FlashListRef<DetailItem>>(null);
+  const profile = useProfile();
   const [modes, setModes] = useState<SectionModes>({});
   const failure = useViewedFailure(message.id, occurrencesQuery);
   const items = buildDetailItems({
     message,
+    sender: profile,
     occurrences: occurrencesQuery.data ?? [],
     modes,
     hasResend: resendControl !== undefined,
@@ -50,6 +53,7 @@ export function DetailList({
 
   return (
     <List
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

@@ -42,18 +42,19 @@ function PersonRow({ person, isNumberShown, badge, caption }: PersonRowProps) {
       className="flex-row items-center gap-3 py-2.5"
     >
       <RecipientAvatar recipient={person} />
-      <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="rowTitle" numberOfLines={2} className="flex-1">
+      {/* The badge wraps under the text on a narrow screen and with large text. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="shrink grow basis-[100px]">
+          <Text variant="rowTitle" numberOfLines={1}>
             {name}
           </Text>
-          {badge && <Badge {...badge} />}
+          {captions.map((text, index) => (
+            <Text key={index} variant="caption" color="muted">
+              {text}
+            </Text>
+          ))}
         </View>
-        {captions.map((text, index) => (
-          <Text key={index} variant="caption" color="muted">
-            {text}
-          </Text>
-        ))}
+        {badge && <Badge {...badge} />}
       </View>
     </View>
   );

@@ -30,6 +30,7 @@ export function ReceivedText({ message, latestOccurrence }: ReceivedTextProps) {
       <SmsBubble
         variant={message.latestOccurrence ? 'outgoing' : 'scheduled'}
         text={text}
+        numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       />
       {isPersonalized && (
         <Text color="muted" className="px-1 pt-1.5 text-xs">

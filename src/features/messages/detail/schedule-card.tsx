@@ -27,7 +27,7 @@ export function ScheduleCard({ message, onSkip }: ScheduleCardProps) {
 
   const rows = [
     state === 'sending' && latestOccurrence && (
-      <SummaryRow key="progress" icon="paper-plane-outline" tone="secondary" title="Going out now">
+      <SummaryRow key="progress" icon="paper-plane-outline" tone="secondary" title="In progress">
         <SendingProgress occurrence={latestOccurrence} />
       </SummaryRow>
     ),
