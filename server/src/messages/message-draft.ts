@@ -54,10 +54,10 @@ export function buildEditedMessage(
   currentTime: Date,
 ): MessageDraft {
   const { body = stored.body, taskTitle = stored.taskTitle, deadline = stored.deadline } = request;
-  // A client that submits the whole message repeats the stored sendAt. That must not bring back a
-  // skipped first occurrence, whereas sending this time without the body does.
-  const isSendAtEchoed =
-    request.body !== undefined && isSameInstant(request.sendAt ?? null, stored.sendAt);
+  // A client that submits the whole message repeats the stored sendAt, which must not bring back a
+  // skipped first occurrence.
+  const isWholeMessage = request.body !== undefined && request.recipients !== undefined;
+  const isSendAtEchoed = isWholeMessage && isSameInstant(request.sendAt ?? null, stored.sendAt);
   const scheduleChanges = isSendAtEchoed ? { ...request, sendAt: undefined } : request;
 
   return {
