@@ -24,6 +24,10 @@ export type MessageDetailRow = MessageSummaryRow & { recipients: Recipient[] };
 
 const MESSAGE_LISTS = defineMessageLists(messages);
 
+const SEARCH_SAMPLE_SIZE = 200;
+/** 5% of the sample, near which both search plans cost the same at 10,000 messages. */
+const MIN_COMMON_MATCH_COUNT = 10;
+
 const isRecipientOfMessage = and(
   eq(messageRecipients.userId, messages.userId),
   eq(messageRecipients.messageId, messages.id),
@@ -52,7 +56,7 @@ export class MessageReadRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns up to `limit + 1` rows, so that the caller can tell whether a page follows. */
-  listMessages(
+  async listMessages(
     userId: string,
     { filter, search, cursor, limit }: ListMessagesQuery,
   ): Promise<(MessageSummaryRow & { sortTime: Date })[]> {
@@ -60,18 +64,12 @@ export class MessageReadRepository {
     const [sortBy, comparison] = isAscending ? [asc, sql`>`] : [desc, sql`<`];
     const isAfterCursor =
       cursor && sql`(${sortTime}, ${messages.id}) ${comparison} (${cursor[0]}, ${cursor[1]})`;
+    const searchFilter = await this.buildSearchFilter(userId, search);
 
     return this.database
       .select({ ...summaryColumns, sortTime: sql`${sortTime}`.mapWith(messages.sendAt) })
       .from(messages)
-      .where(
-        and(
-          eq(messages.userId, userId),
-          condition,
-          isAfterCursor,
-          this.buildSearchFilter(userId, search),
-        ),
-      )
+      .where(and(eq(messages.userId, userId), condition, isAfterCursor, searchFilter))
       .orderBy(sortBy(sortTime), sortBy(messages.id))
       .limit(limit + 1);
   }
@@ -135,21 +133,41 @@ export class MessageReadRepository {
     );
   }
 
-  private buildSearchFilter(userId: string, search: string | undefined): SQL | undefined {
+  /**
+   * A rare search is answered from the trigram index. A common one is tested on each row in list
+   * order, which stops at a full page. The planner cannot choose between the two, because it
+   * assumes that words occur independently and so takes any phrase to be rare. Both subqueries
+   * avoid IN and EXISTS, which it would rewrite as a join.
+   */
+  private async buildSearchFilter(userId: string, search?: string): Promise<SQL | undefined> {
     const matchesSearch = buildSearchCondition(messageSearchTexts.searchText, search);
     if (!matchesSearch) return undefined;
 
-    return exists(
-      this.database
-        .select({ messageId: messageSearchTexts.messageId })
-        .from(messageSearchTexts)
-        .where(
-          and(
-            eq(messageSearchTexts.userId, userId),
-            eq(messageSearchTexts.messageId, messages.id),
-            matchesSearch,
-          ),
-        ),
+    const isOwnText = eq(messageSearchTexts.userId, userId);
+    if (await this.isCommonSearch(userId, search)) {
+      const isTextOfMessage = and(isOwnText, eq(messageSearchTexts.messageId, messages.id));
+      return sql`(select ${matchesSearch} from ${messageSearchTexts} where ${isTextOfMessage})`;
+    }
+    const matchingIds = this.database
+      .select({ id: messageSearchTexts.messageId })
+      .from(messageSearchTexts)
+      .where(and(isOwnText, matchesSearch));
+    return sql`${messages.id} = any(array${matchingIds})`;
+  }
+
+  /** Message ids are random, so the first ones are a random sample of the user's messages. */
+  private async isCommonSearch(userId: string, search?: string): Promise<boolean> {
+    const sample = this.database
+      .select({ searchText: messageSearchTexts.searchText })
+      .from(messageSearchTexts)
+      .where(eq(messageSearchTexts.userId, userId))
+      .orderBy(messageSearchTexts.messageId)
+      .limit(SEARCH_SAMPLE_SIZE)
+      .as('sample');
+    const matchCount = await this.database.$count(
+      sample,
+      buildSearchCondition(sample.searchText, search),
     );
+    return matchCount >= MIN_COMMON_MATCH_COUNT;
   }
 }

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import type { MessageSummaryDto } from '../../src/messages/messages.dto.js';
+import { insertMessageHistories, type MessageHistory } from '../factories/message-history.js';
 import { LENA, NOOR, TOMAS } from '../factories/people.js';
-import { createTestAccount } from '../support/test-account.js';
+import { createTestAccount, SEND_AT } from '../support/test-account.js';
 
 async function createSearchableMessage() {
   const account = await createTestAccount();
@@ -63,6 +65,26 @@ describe('GET /messages?search', () => {
     const { items } = await account.listMessages({ search });
 
     expect(items).toHaveLength(expectedCount);
+  });
+
+  it.each([3, 120])('pages through all %i matches in list order', async (matchCount) => {
+    const { app, user, listPages } = await createTestAccount();
+    const histories = Array.from({ length: 2 * matchCount }, (_, index): MessageHistory => ({
+      state: 'scheduled',
+      body: index % 2 === 0 ? 'Supplier report' : 'Stock report',
+      sendAt: new Date(Date.parse(SEND_AT) + index * 1000),
+      recipients: [LENA],
+    }));
+    const ids = await app.database.transaction((transaction) =>
+      insertMessageHistories(transaction, user, histories, app.clock.getCurrentTime()),
+    );
+
+    const pages = await listPages<MessageSummaryDto>('/messages', {
+      filter: 'upcoming',
+      search: 'report supplier',
+    });
+
+    expect(pages.flat().map(({ id }) => id)).toEqual(ids.filter((_, index) => index % 2 === 0));
   });
 
   it('searches within the filter', async () => {
