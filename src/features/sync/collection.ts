@@ -11,7 +11,7 @@ import { normalizeSearchText } from '@/lib/text';
 
 import { applyPendingMutations } from './apply-pending-mutations';
 import { usePendingMutations } from './hooks';
-import { cancelOutdatedFetches, createRecordSharer, updateQueryData } from './query-client';
+import { cancelOutdatedFetch, createRecordSharer, updateQueryData } from './query-client';
 import { compareStrings } from './record-matching';
 import type { Local, RecordOf, Resource } from './types';
 import { useLocalRecord } from './use-local-record';
@@ -37,7 +37,7 @@ export function defineCollection<Name extends CollectionName>(
     findCachedRecord: (queryClient, id) =>
       getRecords(queryClient)?.find((record) => record.id === id),
     updateCache: (queryClient, id, record) => {
-      cancelOutdatedFetches(queryClient, queryKey);
+      cancelOutdatedFetch(queryClient, queryKey);
       const otherRecords = getRecords(queryClient)?.filter((other) => other.id !== id);
       if (otherRecords) {
         updateQueryData(queryClient, queryKey, record ? [...otherRecords, record] : otherRecords);

@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
+import { hashKey, QueryClient, type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/lib/api/errors';
 
@@ -15,22 +15,28 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 500 },
     },
   });
 }
 
-/**
- * Cancels the fetches under `queryKey`, whose responses may predate a write and would overwrite it.
- * They are marked invalid, and fetched again once the queue is idle.
- */
-export function cancelOutdatedFetches(queryClient: QueryClient, queryKey: QueryKey) {
-  const queries = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
-  void queryClient.cancelQueries({ queryKey });
-  void queryClient.invalidateQueries({
-    predicate: (query) => queries.includes(query),
-    refetchType: 'none',
-  });
+/** Looks a query up by its hash, because a key filter would scan every cached message. */
+function findQuery(queryClient: QueryClient, queryKey: QueryKey) {
+  return queryClient.getQueryCache().get(hashKey(queryKey));
+}
+
+/** Marks a query as invalid, so that it is fetched once the queue is idle and not after each write. */
+export function deferRefetch(queryClient: QueryClient, queryKey: QueryKey) {
+  const query = findQuery(queryClient, queryKey);
+  void query?.cancel({ revert: true });
+  query?.invalidate();
+}
+
+/** Cancels a fetch in flight, whose response may predate a write and would overwrite it. */
+export function cancelOutdatedFetch(queryClient: QueryClient, queryKey: QueryKey) {
+  if (queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') {
+    deferRefetch(queryClient, queryKey);
+  }
 }
 
 /** React Query shares unchanged data by array index, which fails for every row after a move. */
@@ -44,7 +50,7 @@ export function updateQueryData(queryClient: QueryClient, queryKey: QueryKey, da
   const state = queryClient.getQueryState(queryKey);
   queryClient.setQueryData(queryKey, data, { updatedAt: state?.dataUpdatedAt });
   if (state?.isInvalidated) {
-    void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
+    findQuery(queryClient, queryKey)?.invalidate();
   }
 }
 

@@ -1,7 +1,7 @@
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
 import { STORED_PAGE_COUNT, truncatePages } from '@/features/sync/cache-persistence';
-import { cancelOutdatedFetches, updateQueryData } from '@/features/sync/query-client';
+import { cancelOutdatedFetch, deferRefetch, updateQueryData } from '@/features/sync/query-client';
 import type { CachedMessage } from '@/features/sync/types';
 import type { Message, MessageSummary } from '@/lib/api/types';
 
@@ -56,20 +56,23 @@ export function updateMessageCache(
   id: string,
   message: CachedMessage | null,
 ) {
-  for (const queryKey of [messageKeys.lists, messageKeys.firstPages, messageKeys.detail(id)]) {
-    cancelOutdatedFetches(queryClient, queryKey);
+  const detailKey = messageKeys.detail(id);
+  cancelOutdatedFetch(queryClient, detailKey);
+  for (const params of getCachedListParams(queryClient)) {
+    cancelOutdatedFetch(queryClient, messageKeys.list(params));
+    cancelOutdatedFetch(queryClient, messageKeys.firstPage(params));
   }
+
   updateCachedLists(queryClient, id, message);
-  if (message) {
-    queryClient.setQueryData(messageKeys.detail(id), message);
-  } else {
-    queryClient.removeQueries({ queryKey: messageKeys.detail(id) });
+  if (!message) {
+    queryClient.removeQueries({ queryKey: detailKey });
     queryClient.removeQueries({ queryKey: messageKeys.occurrences(id), type: 'inactive' });
+  } else if (message.recipientCount > 1 || queryClient.getQueryState(detailKey)) {
+    // A message with one recipient needs no detail, because its row holds all of it.
+    queryClient.setQueryData(detailKey, message);
   }
-  // These are fetched once the queue is idle, not after each of its writes.
   for (const queryKey of [messageKeys.occurrences(id), messageKeys.failures, messageKeys.recents]) {
-    cancelOutdatedFetches(queryClient, queryKey);
-    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    deferRefetch(queryClient, queryKey);
   }
 }
 
