@@ -1,0 +1,105 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildErrorReply } from '@/test/api-stub';
+import { buildMutation } from '@/test/sync/factories';
+import { renderWithQueue } from '@/test/sync/render-with-queue';
+
+import { usePendingMutations } from './hooks';
+import { SyncStatus } from './sync-status';
+
+jest.mock('expo-router', () => ({
+  router: { push: jest.fn(), back: jest.fn(), canGoBack: () => true },
+}));
+
+const STALE_WRITE = buildErrorReply(409, 'stale_write').body;
+const PASSED_TIME = buildErrorReply(400, 'validation_failed', [
+  { field: 'sendAt', code: 'send_at_passed' },
+]).body;
+
+function QueueStatus({ variant = 'detail' }: { variant?: 'row' | 'detail' | 'form' }) {
+  return <SyncStatus change={usePendingMutations()[0]} variant={variant} />;
+}
+
+const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
+
+it.each([
+  [{ action: 'create' }, 'Pending sync', 'Not scheduled yet'],
+  [{ action: 'create', isAttempted: true }, 'Pending sync', 'May be scheduled'],
+  [{ action: 'update' }, 'Pending sync', 'Old version may send'],
+  [{ action: 'cancel' }, 'Pending sync', 'Will still send unless you reconnect'],
+  [{ action: 'delete' }, 'Pending sync', 'Will still send unless you reconnect'],
+  [{ action: 'create', refusal: PASSED_TIME }, 'Didn’t sync', 'Needs a new time'],
+  [{ action: 'cancel', refusal: STALE_WRITE }, 'Didn’t sync', 'Not cancelled'],
+] as const)('labels the row of %j as "%s, %s"', async (overrides, badge, caption) => {
+  await renderWithQueue(<QueueStatus variant="row" />, [buildMutation(overrides)]);
+
+  expect(screen.getByText(badge)).toBeVisible();
+  expect(screen.getByText(caption)).toBeVisible();
+});
+
+it('says that an edit lost to a newer one', async () => {
+  await renderWithQueue(<QueueStatus />, [
+    buildMutation({ action: 'update', refusal: STALE_WRITE }),
+  ]);
+
+  expect(screen.getByText(/A newer change was made on another device/)).toBeVisible();
+});
+
+it.each([
+  ['Fix', '/messages/message-1/edit', STALE_WRITE],
+  ['Pick a new time', '/messages/message-1/edit', PASSED_TIME],
+  [
+    'Send as new',
+    '/messages/new?duplicateOf=message-1',
+    buildErrorReply(409, 'message_not_editable').body,
+  ],
+])('offers "%s", which opens %s', async (label, href, refusal) => {
+  await renderWithQueue(<QueueStatus />, [buildMutation({ action: 'update', refusal })]);
+
+  await pressButton(label);
+
+  expect(router.push).toHaveBeenCalledWith(href);
+});
+
+it('offers no Fix inside the form', async () => {
+  const edit = buildMutation({ action: 'update', refusal: STALE_WRITE });
+
+  await renderWithQueue(<QueueStatus variant="form" />, [edit]);
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Discard');
+});
+
+it('discards a refused message after confirmation and leaves its screen', async () => {
+  await renderWithQueue(<QueueStatus />, [buildMutation({ refusal: PASSED_TIME })]);
+
+  await pressButton('Discard');
+  await pressButton('Discard message');
+
+  expect(screen.queryByText('Needs a new time')).toBeNull();
+  expect(router.back).toHaveBeenCalledTimes(1);
+});
+
+it('queues a refused cancel again for "Cancel anyway"', async () => {
+  await renderWithQueue(<QueueStatus />, [
+    buildMutation({ action: 'cancel', refusal: STALE_WRITE }),
+  ]);
+
+  await pressButton('Cancel anyway');
+
+  expect(await screen.findByText('Will still send unless you reconnect')).toBeVisible();
+});
+
+it('undoes a cancel that was never attempted', async () => {
+  await renderWithQueue(<QueueStatus />, [buildMutation({ action: 'cancel' })]);
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(screen.queryByText(/Will still send/)).toBeNull());
+});
+
+it('offers no Undo once the server may have the cancel', async () => {
+  await renderWithQueue(<QueueStatus />, [buildMutation({ action: 'cancel', isAttempted: true })]);
+
+  expect(screen.queryByRole('button')).toBeNull();
+});
