@@ -43,13 +43,14 @@ export function parseInstantCell(
   if (!time) return { error: { code: 'missing_time' } };
 
   const { millisecondOfDay, offsetMinutes } = time;
+  const localEpochMs = Date.parse(date) + millisecondOfDay;
   const instant =
     offsetMinutes === null
       ? toInstant(
-          Temporal.PlainDateTime.from(date).add({ milliseconds: millisecondOfDay }),
+          Temporal.PlainDateTime.from(new Date(localEpochMs).toISOString().replace('Z', '')),
           timeZone,
         )
-      : new Date(Date.parse(date) + millisecondOfDay - offsetMinutes * MINUTE_MS);
+      : new Date(localEpochMs - offsetMinutes * MINUTE_MS);
   return { value: { instant, offsetMinutes } };
 }
 

@@ -3,6 +3,7 @@ import {
   getCountries,
   getCountryCallingCode,
   parseDigits,
+  parsePhoneNumberWithError,
 } from 'libphonenumber-js/max';
 import { normalizePhoneNumber } from '../../rules/phone-number.js';
 import type { CellValue } from '../sheet/sheet-format.js';
@@ -15,6 +16,8 @@ const CALLING_CODES = new Set<string>(getCountries().map((code) => getCountryCal
 const CORRUPTED_NUMBER_PATTERN = /^(?:\d(?:[.,]\d+)?e[+-]?\d+|-\d+)$/;
 /** An integer that a number format displays with thousands separators or zero decimals. */
 const FORMATTED_INTEGER_PATTERN = /^(\d{7,}|\d{1,3}(?:,\d{3}){2,})(?:\.00?)?$/;
+
+export type PhoneParser = (cell: CellValue | undefined) => CellResult<string>;
 
 export function parsePhoneCell(
   cell: CellValue | undefined,
@@ -34,12 +37,21 @@ export function parsePhoneCell(
   if (!withPlus?.isValid) {
     return asTyped.isValid ? { value: asTyped.phoneE164 } : { error: { code: asTyped.error } };
   }
-  if (asTyped.isValid && asTyped.phoneE164 !== withPlus.phoneE164) {
-    return {
-      error: { code: 'ambiguous_phone', readings: [asTyped.phoneE164, withPlus.phoneE164] },
-    };
+  if (!asTyped.isValid) return { value: withPlus.phoneE164 };
+  if (asTyped.phoneE164 === withPlus.phoneE164 || hasNationalGrouping(text, asTyped.phoneE164)) {
+    return { value: asTyped.phoneE164 };
   }
-  return { value: withPlus.phoneE164 };
+  return { error: { code: 'ambiguous_phone', readings: [asTyped.phoneE164, withPlus.phoneE164] } };
+}
+
+/** Parsing is the largest cost per row, and the same few people fill most rows of a sheet. */
+export function createCachedPhoneParser(region: CountryCode | undefined): PhoneParser {
+  const resultsByCell = new Map<CellValue | undefined, CellResult<string>>();
+  return (cell) => {
+    const result = resultsByCell.get(cell) ?? parsePhoneCell(cell, region);
+    resultsByCell.set(cell, result);
+    return result;
+  };
 }
 
 /**
@@ -48,6 +60,17 @@ export function parsePhoneCell(
  */
 function mayHaveLostPlus(text: string): boolean {
   if (text.includes('+')) return false;
-  const [firstGroup = '', ...otherGroups] = text.match(/\p{Nd}+/gu) ?? [];
-  return otherGroups.length === 0 || CALLING_CODES.has(parseDigits(firstGroup));
+  const [firstGroup = '', ...otherGroups] = listDigitGroups(text);
+  return otherGroups.length === 0 || CALLING_CODES.has(firstGroup);
+}
+
+/** `(501) 622-1234` is an ordinary US number, although 501 is also the calling code of Belize. */
+function hasNationalGrouping(text: string, phoneE164: string): boolean {
+  const groups = listDigitGroups(text);
+  const nationalGroups = listDigitGroups(parsePhoneNumberWithError(phoneE164).formatNational());
+  return groups.length > 1 && groups[0] === nationalGroups[0];
+}
+
+function listDigitGroups(text: string): string[] {
+  return text.match(/\p{Nd}+/gu)?.map((group) => parseDigits(group)) ?? [];
 }

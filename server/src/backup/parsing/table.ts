@@ -1,4 +1,4 @@
-import { uuidSchema } from '../../common/schemas.js';
+import { z } from 'zod';
 import {
   type CellValue,
   type ColumnName,
@@ -70,7 +70,7 @@ export async function parseTable(tabs: readonly SheetTab[], name: DataTabName): 
 }
 
 export function isUuid(text: string): boolean {
-  return uuidSchema.safeParse(text).success;
+  return z.regexes.guid.test(text);
 }
 
 /** Returns the first row that has the required columns, or else the row with the most columns. */

@@ -18,6 +18,8 @@ export function getCellText(cell: CellValue | undefined): string {
  * spaces of pasted text. For cells that are parsed or compared, never for text that is stored.
  */
 export function normalizeCellText(cell: CellValue | undefined): string {
+  // Ids and ISO times, which are most of these cells, need no more than the case conversion.
+  if (typeof cell === 'string' && /^[!-~]*$/.test(cell)) return cell.toLowerCase();
   return getCellText(cell)
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')

@@ -1,5 +1,5 @@
 import { personNameSchema } from '../../people/people.dto.js';
-import { parsePhoneCell } from '../parsing/phone-cell.js';
+import { createCachedPhoneParser, type PhoneParser } from '../parsing/phone-cell.js';
 import { type CellResult, combineCellResults, type RowResult } from '../parsing/rejection.js';
 import { isUuid, type Table, type TableRow } from '../parsing/table.js';
 import { normalizeCellText, parseTextCell } from '../parsing/text-cell.js';
@@ -34,6 +34,7 @@ export async function planPeople(
     for (const person of parent.storedPeople) storedById.set(person.id, { parent, person });
   }
   const claimedIds = new Set(table.rows.map(({ cells }) => normalizeCellText(cells.id)));
+  const parsePhone = createCachedPhoneParser(context.region);
 
   const plannedRows = await planRows<PersonChange>(table, context, ({ id, cells }) => {
     const { value: parent, error: parentError } = findParent(cells);
@@ -43,7 +44,7 @@ export async function planPeople(
       return { error: { code: 'parent_changed', column: getParentColumn(table) } };
     }
 
-    const { value: person, error } = parsePersonCells(id, cells, stored?.person, context);
+    const { value: person, error } = parsePersonCells(id, cells, stored?.person, parsePhone);
     if (error) return { error };
     if (stored) return describePersonChange(parent, person, stored.person);
 
@@ -60,14 +61,14 @@ function parsePersonCells(
   id: string,
   cells: TableRow['cells'],
   stored: Person | undefined,
-  { region }: PlanContext,
+  parsePhone: PhoneParser,
 ): RowResult<Person> {
   const { value: values, error } = combineCellResults({
     // A stored number stays valid even if the numbering plan has changed since it was saved.
     phone:
       stored && cells.phone === stored.phoneE164
         ? { value: stored.phoneE164 }
-        : parsePhoneCell(cells.phone, region),
+        : parsePhone(cells.phone),
     name: parseTextCell(cells.name, personNameSchema, stored?.name),
     sourceGroupId: parseSourceGroupCell(cells.sourceGroupId, stored?.sourceGroupId ?? null),
   });
