@@ -3,7 +3,7 @@ import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 
 import { normalizeSearchText } from '@/lib/text';
 
-export type TimeZoneOption = { timeZone: string; description: string };
+type TimeZoneOption = { timeZone: string; description: string };
 
 const UTC_ZONE = {
   name: 'UTC',
@@ -13,6 +13,7 @@ const UTC_ZONE = {
   group: ['UTC', 'Etc/UTC'],
   mainCities: [],
 };
+const ZONES = [...rawTimeZones, UTC_ZONE];
 
 /** Returns "Los Angeles" for "America/Los_Angeles". */
 export function formatTimeZoneName(timeZone: string): string {
@@ -30,21 +31,20 @@ export function formatUtcOffset(timeZone: string, instant: Date): string {
   return `GMT${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
 }
 
-/** Matches `query` against cities, countries and zone names. The selected zone comes first. */
+/** Matches cities, countries and zone names. The selected zone and its country come first. */
 export function searchTimeZones(query: string, selectedTimeZone: string): TimeZoneOption[] {
   const searchText = normalizeSearchText(query.replaceAll('_', ' '));
+  const selectedZone = ZONES.find(({ group }) => group.includes(selectedTimeZone));
+  const getPriority = (zone: (typeof ZONES)[number]) =>
+    Number(zone === selectedZone) + Number(zone.countryName === selectedZone?.countryName);
 
-  return [...rawTimeZones, UTC_ZONE]
-    .filter(({ alternativeName, countryName, abbreviation, group, mainCities }) => {
-      const names = [alternativeName, countryName, abbreviation, ...group, ...mainCities];
-      return normalizeSearchText(names.join('\n').replaceAll('_', ' ')).includes(searchText);
-    })
-    .map(({ name, group, countryName, alternativeName }) => ({
-      timeZone: group.some((alias) => alias === selectedTimeZone) ? selectedTimeZone : name,
-      description: `${countryName} · ${alternativeName}`,
-    }))
-    .sort(
-      (left, right) =>
-        Number(right.timeZone === selectedTimeZone) - Number(left.timeZone === selectedTimeZone),
-    );
+  return ZONES.filter(({ alternativeName, countryName, abbreviation, group, mainCities }) => {
+    const names = [alternativeName, countryName, abbreviation, ...group, ...mainCities];
+    return normalizeSearchText(names.join('\n').replaceAll('_', ' ')).includes(searchText);
+  })
+    .sort((left, right) => getPriority(right) - getPriority(left))
+    .map((zone) => ({
+      timeZone: zone === selectedZone ? selectedTimeZone : zone.name,
+      description: `${zone.countryName} · ${zone.alternativeName}`,
+    }));
 }
