@@ -14,6 +14,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{src,dev}/**/*.test.ts'],
+          setupFiles: 'test/support/unit-setup.ts',
           testTimeout: 30_000,
         },
       },

@@ -41,7 +41,11 @@ export async function createApp({
     .getInstance()
     .addHook('onRoute', applyRouteBodyLimit)
     .addHook('onSend', (_request, reply, _payload, done) => {
-      void reply.header(SERVER_TIME_HEADER, ports.clock.getCurrentTime().toISOString());
+      void reply.headers({
+        // A phone's HTTP cache is unencrypted and outlives sign out.
+        'Cache-Control': 'no-store',
+        [SERVER_TIME_HEADER]: ports.clock.getCurrentTime().toISOString(),
+      });
       done();
     })
     .addHook('onResponse', logRequest);

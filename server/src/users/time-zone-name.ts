@@ -1,3 +1,5 @@
+import { Temporal } from 'temporal-polyfill';
+
 const NAME_PATTERN = /^[A-Z][\w+/-]{0,63}$/;
 
 /** Accepts IANA names only. A fixed offset such as `+05:00` would not follow daylight saving time. */
@@ -6,7 +8,8 @@ export function isTimeZoneName(timeZone: string): boolean {
     return false;
   }
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
+    // Temporal computes the repeats, and refuses abbreviations such as PST that Intl accepts.
+    new Temporal.ZonedDateTime(0n, timeZone);
     return true;
   } catch {
     return false;

@@ -1,4 +1,4 @@
-import type { Abstract, DynamicModule, LoggerService, Type } from '@nestjs/common';
+import type { Abstract, DynamicModule, Type } from '@nestjs/common';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
@@ -15,7 +15,6 @@ export interface TestAppOptions extends Partial<FakePorts> {
   /** Real adapters that the app uses instead of the fakes. */
   adapters?: Partial<Ports>;
   entryModules?: DynamicModule[];
-  logger?: LoggerService;
 }
 
 export interface TestApp extends FakePorts {
@@ -40,7 +39,6 @@ export async function createTestApp(options: TestAppOptions = {}): Promise<TestA
     config,
     ports: { ...fakePorts, ...options.adapters },
     entryModules: options.entryModules,
-    logger: options.logger,
   });
   let closePromise: Promise<void> | undefined;
   const close = () => (closePromise ??= nestApp.close());

@@ -1,0 +1,69 @@
+import { describe, expect, it } from 'vitest';
+import type { Executor } from '../src/database/database.js';
+import { migrateDatabase } from '../src/database/migrate-database.js';
+import { runWithConnection } from '../src/database/run-with-connection.js';
+import { createDatabase, dropDatabase, generateDatabaseUrl } from './support/database-admin.js';
+import { createTestApp } from './support/test-app.js';
+import { testDatabaseUrl } from './support/test-database.js';
+import { waitUntil } from './support/wait-until.js';
+
+async function createSingleConnectionDatabase() {
+  const { database } = await createTestApp({ config: { databasePoolSize: 1 } });
+  return database;
+}
+
+async function terminateConnections(): Promise<void> {
+  await runWithConnection(testDatabaseUrl, (client) =>
+    client.query(`select pg_terminate_backend(pid, 10000) from pg_stat_activity
+      where datname = current_database() and pid <> pg_backend_pid()`),
+  );
+}
+
+async function selectOne(executor: Executor): Promise<unknown> {
+  const { rows } = await executor.execute('select 1 as value');
+  return rows[0]?.value;
+}
+
+describe('Database', () => {
+  it('replaces a connection that drops while idle', async () => {
+    const database = await createSingleConnectionDatabase();
+    await selectOne(database);
+
+    await terminateConnections();
+    await waitUntil(() => database.pool.totalCount === 0);
+
+    expect(await selectOne(database)).toBe(1);
+  });
+
+  it('replaces a connection that drops during a transaction', async () => {
+    const database = await createSingleConnectionDatabase();
+
+    await expect(database.transaction(terminateConnections)).rejects.toThrow('Failed query');
+
+    expect(await selectOne(database)).toBe(1);
+  });
+
+  it('replaces a connection that drops at BEGIN', async () => {
+    const database = await createSingleConnectionDatabase();
+    database.pool.once('acquire', (client) => void client.end());
+
+    await expect(database.transaction(selectOne)).rejects.toThrow('Failed query: begin');
+
+    expect(await selectOne(database)).toBe(1);
+  });
+});
+
+describe('migrateDatabase', () => {
+  it('succeeds in two processes at once', async ({ onTestFinished }) => {
+    const databaseUrl = generateDatabaseUrl('sendcue_test');
+    await createDatabase(databaseUrl);
+    onTestFinished(() => dropDatabase(databaseUrl));
+
+    const results = await Promise.allSettled([
+      migrateDatabase(databaseUrl),
+      migrateDatabase(databaseUrl),
+    ]);
+
+    expect(results).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
+  });
+});
