@@ -4,6 +4,7 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { AppModule } from './app.module.js';
 import { applyRouteBodyLimit, DEFAULT_BODY_LIMIT_BYTES } from './common/body-limit.js';
+import { removeContentTypeOfEmptyBody } from './common/empty-body.js';
 import { ApiError } from './common/errors/api-error.js';
 import { sendErrorReply } from './common/errors/api-exception.filter.js';
 import { logRequest } from './common/logging/log-request.js';
@@ -40,6 +41,7 @@ export async function createApp({
   adapter
     .getInstance()
     .addHook('onRoute', applyRouteBodyLimit)
+    .addHook('onRequest', removeContentTypeOfEmptyBody)
     .addHook('onSend', (_request, reply, _payload, done) => {
       void reply.headers({
         // A phone's HTTP cache is unencrypted and outlives sign out.
