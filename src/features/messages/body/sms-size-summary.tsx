@@ -5,9 +5,9 @@ import { useProfile } from '@/features/profile/use-profile';
 import { formatCount } from '@/lib/text';
 import { formatSignature } from '@rules/sms-text';
 
-import { FieldNote } from '../components/field-note';
 import { describeCharacter, replaceSmartPunctuation } from './body-text';
 import { measureLongestSms, type RenderContext } from './sms-size';
+import { FieldNote } from '../components/field-note';
 
 type SmsSizeSummaryProps = {
   body: string;

@@ -1,10 +1,10 @@
 import { Button, Text } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 
+import type { MessageDraft } from './message-draft';
 import { OfflineNote } from '../components/offline-note';
 import { getFirstRunAt } from '../schedule/schedule';
 import { formatSendEstimate, formatShortDateTime } from '../schedule/schedule-text';
-import type { MessageDraft } from './message-draft';
 
 type MessageFormFooterProps = {
   draft: MessageDraft;

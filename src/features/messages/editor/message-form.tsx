@@ -7,13 +7,13 @@ import { InsertTemplateButton } from '@/features/templates/components/insert-tem
 import { SaveAsTemplateButton } from '@/features/templates/components/save-as-template-button';
 import type { Message } from '@/lib/api/types';
 
-import { BodyField } from '../body/body-field';
 import type { MessageDraft } from './message-draft';
 import { MessageFormFooter } from './message-form-footer';
 import { RecipientsField } from './recipients/recipients-field';
 import { ScheduleSection } from './schedule-section';
 import { useMessageForm } from './use-message-form';
 import { useScrollToError } from './use-scroll-to-error';
+import { BodyField } from '../body/body-field';
 
 type MessageFormProps = {
   title: string;

@@ -4,13 +4,13 @@ import { Divider, SectionHeader, TextButton } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 import type { FormErrors } from '@/lib/use-draft-form';
 
+import type { MessageDraft } from './message-draft';
+import { listSendTimeWarnings, type SendTimeWarning } from './send-time-warnings';
+import { TaskRow } from './task-row';
 import { FieldNote, type FieldNoteProps } from '../components/field-note';
 import { ScheduleFields } from '../schedule/schedule-fields';
 import { formatShortDateTime } from '../schedule/schedule-text';
 import { suggestSendAt, type TimePresetId } from '../schedule/time-presets';
-import type { MessageDraft } from './message-draft';
-import { listSendTimeWarnings, type SendTimeWarning } from './send-time-warnings';
-import { TaskRow } from './task-row';
 
 const PRESET_IDS: TimePresetId[] = ['inOneHour', 'tomorrowMorning', 'mondayMorning'];
 

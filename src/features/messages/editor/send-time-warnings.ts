@@ -1,8 +1,8 @@
 import type { Profile } from '@/features/profile/use-profile';
 
+import type { MessageDraft } from './message-draft';
 import { getFirstRunAt } from '../schedule/schedule';
 import { isAfterDeadline, isNightTime } from '../schedule/time-presets';
-import type { MessageDraft } from './message-draft';
 
 export type SendTimeWarning = 'after_deadline' | 'night_time';
 

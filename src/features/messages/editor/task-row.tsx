@@ -5,9 +5,9 @@ import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 import { formatCount } from '@/lib/text';
 import type { FormErrors } from '@/lib/use-draft-form';
 
+import type { MessageDraft } from './message-draft';
 import { FieldErrorNote } from '../components/field-note';
 import { OptionalDateRow } from '../schedule/optional-date-row';
-import type { MessageDraft } from './message-draft';
 
 type Task = Pick<MessageDraft, 'taskTitle' | 'deadline'>;
 

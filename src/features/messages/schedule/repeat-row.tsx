@@ -5,11 +5,11 @@ import { Button, Card, ListRow, OptionRow, Sheet } from '@/components/ui';
 import { useDateFormatter } from '@/features/profile/use-profile';
 import type { Repeat } from '@/lib/api/types';
 
-import { FieldErrorNote } from '../components/field-note';
 import { OptionalDateRow } from './optional-date-row';
 import { REPEAT_LABELS } from './repeat-labels';
 import type { Schedule } from './schedule';
 import { describeRepeatDays, formatRepeat } from './schedule-text';
+import { FieldErrorNote } from '../components/field-note';
 
 const REPEATS = Object.keys(REPEAT_LABELS) as Repeat[];
 

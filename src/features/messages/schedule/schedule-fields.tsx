@@ -6,12 +6,12 @@ import { TimeZoneNote } from '@/features/profile/time-zone-note';
 import { useDateFormatter } from '@/features/profile/use-profile';
 import type { FormErrors } from '@/lib/use-draft-form';
 
-import { FieldErrorNote, FieldNote } from '../components/field-note';
 import { RepeatRow } from './repeat-row';
 import { getFirstRunAt, type Schedule } from './schedule';
 import { SendTimeRow } from './send-time-row';
 import { TimePresetChips } from './time-preset-chips';
 import type { TimePresetId } from './time-presets';
+import { FieldErrorNote, FieldNote } from '../components/field-note';
 
 type ScheduleFieldsProps = {
   schedule: Schedule;

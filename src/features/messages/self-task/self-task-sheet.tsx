@@ -7,13 +7,13 @@ import type { DateFormatter } from '@/lib/dates';
 import { formatPhoneNumber } from '@/lib/phone-numbers';
 import { useDraftForm } from '@/lib/use-draft-form';
 
+import { createSelfTaskSchema } from './self-task-schema';
 import { OfflineNote } from '../components/offline-note';
 import { useSaveMessage } from '../editor/use-save-message';
 import { EMPTY_SCHEDULE, getFirstRunAt } from '../schedule/schedule';
 import { ScheduleFields } from '../schedule/schedule-fields';
 import { formatShortDay } from '../schedule/schedule-text';
 import type { TimePresetId } from '../schedule/time-presets';
-import { createSelfTaskSchema } from './self-task-schema';
 
 const PRESET_IDS: TimePresetId[] = ['inOneHour', 'thisEvening', 'tomorrowMorning'];
 

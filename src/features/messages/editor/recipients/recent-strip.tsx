@@ -5,13 +5,13 @@ import { getShortName } from '@/features/contacts/person';
 import { useProfile } from '@/features/profile/use-profile';
 import { formatPersonName } from '@/lib/phone-numbers';
 
-import { useRecents } from '../../api';
 import {
   addRecipients,
   hasPhoneNumber,
   type RecipientsProps,
   removeRecipient,
 } from './recipient-list';
+import { useRecents } from '../../api';
 
 /** An added person stays in the strip, so that a second tap cannot land on the next person. */
 export function RecentStrip({ recipients, onChange }: RecipientsProps) {

@@ -6,7 +6,6 @@ import { useProfile } from '@/features/profile/use-profile';
 import type { Group } from '@/lib/api/types';
 import { formatCount } from '@/lib/text';
 
-import { formatRecipientName } from '../../message-text';
 import {
   listGroupRecipients,
   partitionRecipients,
@@ -15,6 +14,7 @@ import {
   removeRecipient,
 } from './recipient-list';
 import { RecipientsSheet } from './recipients-sheet';
+import { formatRecipientName } from '../../message-text';
 
 const MAX_PERSON_CHIP_COUNT = 5;
 
