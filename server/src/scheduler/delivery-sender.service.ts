@@ -24,14 +24,14 @@ export class DeliverySenderService {
     private readonly clock: Clock,
   ) {}
 
-  getActiveSends(): Promise<void>[] {
-    return [...this.activeSends];
+  getActiveSends(): ReadonlySet<Promise<void>> {
+    return this.activeSends;
   }
 
-  /** Starts a send for each claimed delivery and returns their count without awaiting them. */
-  async claimDueDeliveries(onFinished: (attempt: FinishedAttempt) => void): Promise<number> {
-    const freeSlotCount = this.config.sendConcurrency - this.activeSends.size;
-    if (freeSlotCount === 0) return 0;
+  /** Starts the sends of one batch without awaiting them. Returns whether the batch was full. */
+  async claimDueDeliveries(onFinished: (attempt: FinishedAttempt) => void): Promise<boolean> {
+    const limit = Math.min(this.config.sendConcurrency - this.activeSends.size, BATCH_SIZE);
+    if (limit === 0) return false;
 
     // The lease covers one timeout for the claim to return and one for the send.
     const currentTime = this.clock.getCurrentTime();
@@ -39,7 +39,7 @@ export class DeliverySenderService {
     const deliveries = await this.repository.claimDueDeliveries({
       currentTime,
       leaseExpiresAt: new Date(startDeadline.getTime() + this.config.sendTimeoutMs),
-      limit: Math.min(freeSlotCount, BATCH_SIZE),
+      limit,
     });
 
     for (const delivery of deliveries) {
@@ -49,7 +49,7 @@ export class DeliverySenderService {
       });
       this.activeSends.add(activeSend);
     }
-    return deliveries.length;
+    return deliveries.length === limit;
   }
 
   private async attemptDelivery(

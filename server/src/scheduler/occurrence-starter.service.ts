@@ -32,10 +32,10 @@ export class OccurrenceStarterService {
   }
 
   /**
-   * Starts one occurrence each of up to `limit` due messages and returns their count. A batch that
-   * fails is repeated one message at a time, so that only the message that throws is deferred.
+   * Starts one occurrence of each message of a batch, and returns whether the batch was full. A
+   * batch that fails is repeated one message at a time, so only the one that throws is deferred.
    */
-  async startDueOccurrences(limit = BATCH_SIZE): Promise<number> {
+  async startDueOccurrences(limit = BATCH_SIZE): Promise<boolean> {
     let dueMessages: DueMessage[] = [];
     try {
       await this.database.transaction(async (transaction) => {
@@ -52,7 +52,7 @@ export class OccurrenceStarterService {
       if (limit === 1) this.deferMessage(firstMessage, error);
       else await this.startIndividually(dueMessages.length, error);
     }
-    return dueMessages.length;
+    return dueMessages.length === limit;
   }
 
   private async startOccurrences(transaction: Transaction, messages: DueMessage[]): Promise<void> {

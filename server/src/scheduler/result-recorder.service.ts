@@ -8,9 +8,10 @@ import {
   type AttemptResult,
   isPossiblySent,
 } from '../deliveries/delivery-transitions.js';
-import { type ClaimedDelivery, SendQueueRepository } from './send-queue.repository.js';
+import type { ClaimedDelivery } from './send-queue.repository.js';
+import { SendResultsRepository } from './send-results.repository.js';
 
-const STALE_BATCH_SIZE = 100;
+const STALE_BATCH_SIZE = 500;
 
 export interface FinishedAttempt {
   delivery: ClaimedDelivery;
@@ -25,7 +26,7 @@ export class ResultRecorderService {
 
   constructor(
     private readonly database: Database,
-    private readonly repository: SendQueueRepository,
+    private readonly repository: SendResultsRepository,
     private readonly deliveriesRepository: DeliveriesRepository,
     private readonly deliveriesService: DeliveriesService,
     private readonly clock: Clock,
@@ -40,12 +41,12 @@ export class ResultRecorderService {
   }
 
   /**
-   * Returns the count of recorded results. A result stays pending until its transaction commits,
-   * so neither a dropped connection nor a lock on its user loses it or delays the other results.
+   * A result stays pending until its transaction commits, so neither a dropped connection nor a
+   * lock on its user loses it or delays the other results.
    */
-  async recordPendingResults(): Promise<number> {
+  async recordPendingResults(): Promise<void> {
     const attempts = [...this.pendingAttempts];
-    if (attempts.length === 0) return 0;
+    if (attempts.length === 0) return;
 
     const recordedAttempts = await this.database.transaction(async (transaction) => {
       const skippedUserIds = await this.repository.tryLockUsers(
@@ -59,11 +60,10 @@ export class ResultRecorderService {
       return lockedAttempts;
     });
     for (const attempt of recordedAttempts) this.pendingAttempts.delete(attempt);
-    return recordedAttempts.length;
   }
 
-  /** Fails deliveries whose lease or send window has expired and returns their message count. */
-  failStaleDeliveries(): Promise<number> {
+  /** Fails deliveries whose lease or send window has expired. */
+  failStaleDeliveries(): Promise<void> {
     return this.database.transaction(async (transaction) => {
       const currentTime = this.clock.getCurrentTime();
       const userIds = await this.repository.lockUsersWithStaleDeliveries(
@@ -71,11 +71,11 @@ export class ResultRecorderService {
         currentTime,
         STALE_BATCH_SIZE,
       );
-      if (userIds.length === 0) return 0;
+      if (userIds.length === 0) return;
 
       const keys = await this.repository.failStaleDeliveries(transaction, userIds, currentTime);
-      await this.deliveriesService.refreshDerivedState(transaction, keys);
-      return keys.length;
+      await this.deliveriesService.refreshMessageStates(transaction, keys);
+      await this.deliveriesRepository.refreshNextDueAt(transaction, userIds);
     });
   }
 
@@ -95,16 +95,23 @@ export class ResultRecorderService {
     });
 
     await this.deliveriesRepository.updateAttempts(transaction, updatedDeliveries);
-    await this.deliveriesService.refreshDerivedState(transaction, updatedDeliveries);
-    await this.repository.releaseUsers(
-      transaction,
-      attempts.map(({ delivery, result, finishedAt }) => ({
-        userId: delivery.userId,
-        reservedUntil: delivery.reservedUntil,
-        finishedAt,
-        isAttempted: result.status === 'accepted' || result.status === 'failed',
-        isPossiblySent: isPossiblySent(result),
-      })),
-    );
+    await this.deliveriesService.refreshMessageStates(transaction, updatedDeliveries);
+    await this.releaseUsers(transaction, attempts);
+  }
+
+  private async releaseUsers(transaction: Transaction, attempts: FinishedAttempt[]): Promise<void> {
+    const releases = attempts.map(({ delivery, result, finishedAt }) => ({
+      userId: delivery.userId,
+      reservedUntil: delivery.reservedUntil,
+      finishedAt,
+      isAttempted: result.status === 'accepted' || result.status === 'failed',
+      isPossiblySent: isPossiblySent(result),
+    }));
+    const releasedCount = await this.repository.releaseUsers(transaction, releases);
+    // A result that is too late to release its user can still have changed the user's queue.
+    if (releasedCount < releases.length) {
+      const userIds = releases.map((release) => release.userId);
+      await this.deliveriesRepository.refreshNextDueAt(transaction, userIds);
+    }
   }
 }

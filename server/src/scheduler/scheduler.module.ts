@@ -6,6 +6,7 @@ import { OccurrenceStarterService } from './occurrence-starter.service.js';
 import { ResultRecorderService } from './result-recorder.service.js';
 import { SchedulerService } from './scheduler.service.js';
 import { SendQueueRepository } from './send-queue.repository.js';
+import { SendResultsRepository } from './send-results.repository.js';
 
 @Module({
   imports: [DeliveriesModule],
@@ -16,6 +17,7 @@ import { SendQueueRepository } from './send-queue.repository.js';
     ResultRecorderService,
     SchedulerService,
     SendQueueRepository,
+    SendResultsRepository,
   ],
 })
 export class SchedulerModule {}

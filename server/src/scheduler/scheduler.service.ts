@@ -9,14 +9,14 @@ import { Clock } from '../common/clock.js';
 import { Config } from '../config/config.js';
 import { DeliverySenderService } from './delivery-sender.service.js';
 import { OccurrenceStarterService } from './occurrence-starter.service.js';
-import { ResultRecorderService } from './result-recorder.service.js';
+import { type FinishedAttempt, ResultRecorderService } from './result-recorder.service.js';
 import { SendQueueRepository } from './send-queue.repository.js';
 import { SerialTask } from './serial-task.js';
 
 /** Bounds the time until this process sees work that another process or a request has added. */
 const IDLE_POLL_INTERVAL_MS = 100;
 /** Bounds the time until a row that was skipped because of a lock is tried again. */
-const BUSY_POLL_INTERVAL_MS = 25;
+const BUSY_POLL_INTERVAL_MS = 50;
 const ERROR_RETRY_INTERVAL_MS = 500;
 
 /**
@@ -30,18 +30,15 @@ export class SchedulerService implements OnApplicationBootstrap, BeforeApplicati
   private pollingLoop: Promise<void> | null = null;
 
   private readonly startTask = this.createTask('startDueOccurrences', async () => {
-    const messageCount = await this.starter.startDueOccurrences();
-    if (messageCount > 0) this.claimTask.requestRun();
-    return messageCount;
+    const hasMore = await this.starter.startDueOccurrences();
+    if (hasMore) this.startTask.requestRun();
+    this.claimTask.requestRun();
   });
 
-  private readonly claimTask: SerialTask = this.createTask('claimDueDeliveries', () =>
-    this.sender.claimDueDeliveries((attempt) => {
-      this.recorder.addResult(attempt);
-      this.claimTask.requestRun();
-      this.recordTask.requestRun();
-    }),
-  );
+  private readonly claimTask = this.createTask('claimDueDeliveries', async () => {
+    const hasMore = await this.sender.claimDueDeliveries((attempt) => this.handleResult(attempt));
+    if (hasMore) this.claimTask.requestRun();
+  });
 
   private readonly recordTask = this.createTask('recordPendingResults', () =>
     this.recorder.recordPendingResults(),
@@ -99,6 +96,13 @@ export class SchedulerService implements OnApplicationBootstrap, BeforeApplicati
     }
   }
 
+  private handleResult(attempt: FinishedAttempt): void {
+    this.recorder.addResult(attempt);
+    this.claimTask.requestRun();
+    // While other sends are in flight, results collect into one batch until the next tick.
+    if (this.sender.getActiveSends().size === 0) this.recordTask.requestRun();
+  }
+
   private async pollUntilStopped(): Promise<void> {
     while (!this.isStopping) {
       try {
@@ -127,12 +131,12 @@ export class SchedulerService implements OnApplicationBootstrap, BeforeApplicati
     this.logger.error('Shutting down with unrecorded send results', { resultCount });
   }
 
-  private createTask(step: string, runBatch: () => Promise<number>): SerialTask {
+  private createTask(step: string, runBatch: () => Promise<void>): SerialTask {
     return new SerialTask(
-      async () => (this.isStopping ? 0 : runBatch()),
-      (error) => {
-        this.logStepError(step, error);
+      async () => {
+        if (!this.isStopping) await runBatch();
       },
+      (error) => this.logStepError(step, error),
     );
   }
 

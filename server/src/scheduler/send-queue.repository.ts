@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { Database, type Transaction } from '../database/database.js';
+import { Database } from '../database/database.js';
 import { userClaimAt } from '../database/schema/users.js';
-import { unnestRows } from '../database/unnest-rows.js';
 import { getSendWindowStart, SEND_WINDOW_MS } from '../deliveries/delivery-transitions.js';
 import type { MessageKey } from '../deliveries/message-key.js';
 import { isStartable } from './due-messages.repository.js';
@@ -18,14 +17,6 @@ export type ClaimedDelivery = {
   /** The `users.next_send_at` that the claim set, which identifies the claim on release. */
   reservedUntil: string;
 };
-
-interface UserRelease extends Pick<ClaimedDelivery, 'userId' | 'reservedUntil'> {
-  finishedAt: Date;
-  /** False when `SmsSender.send` was not called, so the user's delay does not start. */
-  isAttempted: boolean;
-  /** False when the SMS was certainly not sent, so it does not count against the quota. */
-  isPossiblySent: boolean;
-}
 
 type DueTimes = Record<'startAt' | 'claimAt' | 'staleAt', number>;
 
@@ -107,76 +98,6 @@ export class SendQueueRepository {
         EXISTS (SELECT FROM opt_outs WHERE phone_e164 = claimed.phone_e164) AS "isOptedOut",
         quota_count AS "quotaCount",
         next_send_at AS "reservedUntil"`);
-    return rows;
-  }
-
-  /** Locks those of `userIds` that are not locked and returns the ids that are locked elsewhere. */
-  async tryLockUsers(transaction: Transaction, userIds: string[]): Promise<Set<string>> {
-    const { rows } = await transaction.execute<{ id: string }>(sql`
-      WITH locked AS (
-        SELECT id FROM users WHERE id = ANY(${sql.param(userIds)}) FOR NO KEY UPDATE SKIP LOCKED
-      )
-      SELECT id FROM users WHERE id = ANY(${sql.param(userIds)})
-      EXCEPT SELECT id FROM locked`);
-    return new Set(rows.map((row) => row.id));
-  }
-
-  /**
-   * Starts each user's delay at `finishedAt`. The comparison with `reservedUntil` makes a repeated
-   * release, or one that follows a later claim, a no-op.
-   */
-  async releaseUsers(transaction: Transaction, releases: UserRelease[]): Promise<void> {
-    const releaseRows = unnestRows('release', releases, {
-      userId: 'text',
-      reservedUntil: 'timestamptz',
-      finishedAt: 'timestamptz',
-      isAttempted: 'boolean',
-      isPossiblySent: 'boolean',
-    });
-    await transaction.execute(sql`
-      UPDATE users SET
-        next_send_at = release."finishedAt"
-          + make_interval(secs => CASE WHEN release."isAttempted" THEN send_delay_sec ELSE 0 END),
-        quota_count = quota_count - CASE WHEN release."isPossiblySent" THEN 0 ELSE 1 END
-      FROM ${releaseRows}
-      WHERE id = release."userId" AND next_send_at = release."reservedUntil"`);
-  }
-
-  async lockUsersWithStaleDeliveries(
-    transaction: Transaction,
-    currentTime: Date,
-    limit: number,
-  ): Promise<string[]> {
-    const { rows } = await transaction.execute<{ id: string }>(sql`
-      SELECT id FROM users
-      WHERE next_due_at < ${getSendWindowStart(currentTime)}
-        OR id = ANY(ARRAY(SELECT user_id FROM deliveries WHERE lease_expires_at <= ${currentTime}))
-      LIMIT ${limit}
-      FOR NO KEY UPDATE SKIP LOCKED`);
-    return rows.map((row) => row.id);
-  }
-
-  /** Fails the deliveries whose lease or send window has expired and returns their messages. */
-  async failStaleDeliveries(
-    transaction: Transaction,
-    userIds: string[],
-    currentTime: Date,
-  ): Promise<MessageKey[]> {
-    const { rows } = await transaction.execute<MessageKey>(sql`
-      WITH lease_expired AS (
-        UPDATE deliveries SET state = 'failed', error = 'outcome_unknown', lease_expires_at = NULL
-        WHERE user_id = ANY(${sql.param(userIds)}) AND lease_expires_at <= ${currentTime}
-        RETURNING user_id, message_id
-      ), window_expired AS (
-        UPDATE deliveries SET state = 'failed', error = 'send_window_exceeded'
-        WHERE user_id = ANY(${sql.param(userIds)})
-          AND state = 'queued'
-          AND lease_expires_at IS NULL
-          AND due_at < ${getSendWindowStart(currentTime)}
-        RETURNING user_id, message_id
-      )
-      SELECT user_id AS "userId", message_id AS "messageId" FROM lease_expired
-      UNION SELECT user_id, message_id FROM window_expired`);
     return rows;
   }
 }

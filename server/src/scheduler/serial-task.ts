@@ -1,15 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
 
 /**
- * Runs `runBatch` on request, never concurrently with itself, and repeats it while it returns a
- * positive item count. Requests made during a run are coalesced into one more run.
+ * Runs `runBatch` on request, never concurrently with itself. Requests made during a run are
+ * coalesced into one more run.
  */
 export class SerialTask {
   private isRequested = false;
   private activeRun: Promise<void> | null = null;
 
   constructor(
-    private readonly runBatch: () => Promise<number>,
+    private readonly runBatch: () => Promise<void>,
     private readonly onError: (error: unknown) => void,
   ) {}
 
@@ -29,7 +29,7 @@ export class SerialTask {
       await setImmediate();
       this.isRequested = false;
       try {
-        if ((await this.runBatch()) > 0) this.isRequested = true;
+        await this.runBatch();
       } catch (error) {
         this.onError(error);
       }
