@@ -56,6 +56,10 @@ const occurrenceSchema = occurrenceSummarySchema
 export const occurrencePageSchema = createPageSchema('OccurrencePage', occurrenceSchema);
 export const occurrencePageQuerySchema = createPageQuerySchema(instantInputSchema);
 
+const unconfirmedCountSchema = countSchema.describe(
+  'The part of deliveryCount whose error is outcome_unknown.',
+);
+
 const messageFailureSchema = z
   .object({
     messageId: uuidSchema,
@@ -63,6 +67,7 @@ const messageFailureSchema = z
     body: z.string(),
     occurrenceAt: instantSchema.describe('The latest occurrence with an unacknowledged failure.'),
     deliveryCount: countSchema,
+    unconfirmedCount: unconfirmedCountSchema,
     firstRecipient: z.object({ name: z.string(), phoneE164: z.string() }),
   })
   .meta({ id: 'MessageFailure' });
@@ -70,6 +75,7 @@ const messageFailureSchema = z
 export const failureListSchema = z
   .object({
     deliveryCount: countSchema,
+    unconfirmedCount: unconfirmedCountSchema,
     messageCount: countSchema,
     items: z.array(messageFailureSchema),
   })

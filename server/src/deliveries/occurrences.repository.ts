@@ -18,9 +18,11 @@ type FailureRow = {
   body: string;
   occurrenceAt: string;
   deliveryCount: number;
+  unconfirmedCount: number;
   recipientName: string;
   phoneE164: string;
   totalDeliveryCount: number;
+  totalUnconfirmedCount: number;
   totalMessageCount: number;
 };
 
@@ -81,12 +83,15 @@ export class OccurrencesRepository {
 
   /** Returns one row per message, newest first. The totals include rows past `limit`. */
   async findUnacknowledgedFailures(userId: string, limit: number): Promise<FailureRow[]> {
+    const unconfirmedCount = sql`count(*) FILTER (WHERE error = 'outcome_unknown')`;
     const { rows } = await this.database.execute<FailureRow>(sql`
       WITH failure AS (
         SELECT message_id AS "messageId",
           max(occurrence_at) AS "occurrenceAt",
           count(*)::int AS "deliveryCount",
+          ${unconfirmedCount}::int AS "unconfirmedCount",
           sum(count(*)) OVER ()::int AS "totalDeliveryCount",
+          sum(${unconfirmedCount}) OVER ()::int AS "totalUnconfirmedCount",
           count(*) OVER ()::int AS "totalMessageCount"
         FROM deliveries
         WHERE user_id = ${userId} AND ${isUnacknowledgedFailure}

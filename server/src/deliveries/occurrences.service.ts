@@ -56,6 +56,7 @@ export class OccurrencesService {
     const rows = await this.repository.findUnacknowledgedFailures(userId, MAX_FAILURE_ITEM_COUNT);
     return {
       deliveryCount: rows[0]?.totalDeliveryCount ?? 0,
+      unconfirmedCount: rows[0]?.totalUnconfirmedCount ?? 0,
       messageCount: rows[0]?.totalMessageCount ?? 0,
       items: rows.map((row) => ({
         messageId: row.messageId,
@@ -63,6 +64,7 @@ export class OccurrencesService {
         body: row.body,
         occurrenceAt: new Date(row.occurrenceAt).toISOString(),
         deliveryCount: row.deliveryCount,
+        unconfirmedCount: row.unconfirmedCount,
         firstRecipient: { name: row.recipientName, phoneE164: row.phoneE164 },
       })),
     };
