@@ -1,5 +1,5 @@
 import { type DeepValue, useForm, useSelector } from '@tanstack/react-form';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { z } from 'zod';
 
 import { showErrorToast } from '@/components/ui';
@@ -38,11 +38,14 @@ export function useDraftForm<Values extends Record<string, unknown>, Input>({
     }
   }
 
-  function updateValues(changes: Partial<Values>) {
-    for (const [field, value] of Object.entries(changes)) {
-      form.setFieldValue(field, value as DeepValue<Values, string>);
-    }
-  }
+  const updateValues = useCallback(
+    (changes: Partial<Values>) => {
+      for (const [field, value] of Object.entries(changes)) {
+        form.setFieldValue(field, value as DeepValue<Values, string>);
+      }
+    },
+    [form],
+  );
 
   function handleFailure(error: unknown) {
     setFailure({ error, values: form.state.values });

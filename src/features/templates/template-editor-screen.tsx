@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -10,16 +11,18 @@ import {
   useDiscardGuard,
 } from '@/components/ui';
 import { BodyField } from '@/features/messages/body/body-field';
-import { EMPTY_RENDER_CONTEXT } from '@/features/messages/body/sms-size';
 import { EditorFallbackScreen } from '@/features/messages/editor/editor-fallback-screen';
 import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
 import type { Template } from '@/lib/api/types';
 import { useDraftForm } from '@/lib/use-draft-form';
 import { useFirstDefined } from '@/lib/use-first-defined';
+import { useScrollToError } from '@/lib/use-scroll-to-error';
 
 import { useCreateTemplate, useTemplate, useUpdateTemplate } from './api';
 import { DeleteTemplateButton } from './components/delete-template-button';
+import { TemplatePreview } from './components/template-preview';
+import { SAMPLE_MESSAGE } from './sample-message';
 import { templateSchema } from './template-schema';
 
 export function NewTemplateScreen() {
@@ -41,7 +44,7 @@ export function EditTemplateScreen() {
 function TemplateForm({ template }: { template?: Local<Template> }) {
   const createMutation = useCreateTemplate();
   const updateMutation = useUpdateTemplate();
-  const { values, errors, isDirty, isSaving, updateValues, submitForm } = useDraftForm({
+  const { values, errors, failure, isDirty, isSaving, updateValues, submitForm } = useDraftForm({
     initialValues: { title: template?.title ?? '', body: template?.body ?? '' },
     schema: templateSchema,
     onSave: async (input) => {
@@ -55,9 +58,16 @@ function TemplateForm({ template }: { template?: Local<Template> }) {
     },
   });
   const { discardSheet, closeForm } = useDiscardGuard(isDirty);
+  const titleRef = useRef<View>(null);
+  const bodyRef = useRef<View>(null);
+  const { scrollRef, contentRef } = useScrollToError(failure, [
+    { ref: titleRef, error: errors.title },
+    { ref: bodyRef, error: errors.body },
+  ]);
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={
         <StackHeader
           isModal
@@ -67,24 +77,29 @@ function TemplateForm({ template }: { template?: Local<Template> }) {
       }
       footer={<Button label="Save template" isLoading={isSaving} onPress={submitForm} />}
     >
-      <View className="gap-5 pt-2">
+      <View ref={contentRef} collapsable={false} className="gap-5 pt-2">
         <SyncStatus change={template?.pendingChange} variant="form" />
-        <TextField
-          label="Title"
-          placeholder="Only you see this"
-          autoFocus={!template}
-          returnKeyType="done"
-          value={values.title}
-          error={errors.title}
-          onChangeText={(title) => updateValues({ title })}
-        />
-        <BodyField
-          label="Message"
-          value={values.body}
-          renderContext={EMPTY_RENDER_CONTEXT}
-          error={errors.body}
-          onChange={(body) => updateValues({ body })}
-        />
+        <View ref={titleRef} collapsable={false}>
+          <TextField
+            label="Title"
+            placeholder="Only you see this"
+            autoFocus={!template}
+            returnKeyType="done"
+            value={values.title}
+            error={errors.title}
+            onChangeText={(title) => updateValues({ title })}
+          />
+        </View>
+        <View ref={bodyRef} collapsable={false}>
+          <BodyField
+            label="Message"
+            value={values.body}
+            renderContext={SAMPLE_MESSAGE}
+            error={errors.body}
+            onChange={(body) => updateValues({ body })}
+          />
+        </View>
+        <TemplatePreview body={values.body} />
       </View>
       {discardSheet}
     </FormScreen>

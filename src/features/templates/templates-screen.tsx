@@ -79,7 +79,7 @@ function ListPlaceholder({ query, search, onClearSearch }: ListPlaceholderProps)
         icon="search"
         tone="muted"
         title="No matching templates"
-        description="Try another word from the title or the text."
+        description="Check the spelling, or try another word from the title or the text."
         action={{ label: 'Show all', variant: 'secondary', onPress: onClearSearch }}
       />
     );

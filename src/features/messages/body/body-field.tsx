@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type TextInput as NativeTextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-variants';
 
 import { Card, Divider, Field, TextButton, TextInput } from '@/components/ui';
@@ -28,6 +28,7 @@ export function BodyField({
   error,
   renderActions,
 }: BodyFieldProps) {
+  const inputRef = useRef<NativeTextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(!renderActions);
   const [cursorIndex, setCursorIndex] = useState<number>();
@@ -41,10 +42,16 @@ export function BodyField({
     setSelection({ start: result.cursorIndex, end: result.cursorIndex });
   }
 
+  function insertPlaceholder(placeholder: string) {
+    inputRef.current?.focus();
+    insertAtCursor(placeholder);
+  }
+
   return (
     <Field label={label} error={error}>
       <Card className={twMerge(isFocused && 'border-accent', error && 'border-danger')}>
         <TextInput
+          ref={inputRef}
           multiline
           aria-label="Message"
           placeholder="Write your message"
@@ -61,7 +68,7 @@ export function BodyField({
           }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="min-h-[78px] py-3 leading-[23px] web:field-sizing-content"
+          className="min-h-[78px] py-3 leading-[23px] web:field-sizing-content web:resize-none"
         />
         <SmsSizeSummary body={value} renderContext={renderContext} onChangeBody={onChange} />
         {renderActions && (
@@ -81,7 +88,7 @@ export function BodyField({
         {isMenuOpen && (
           <>
             <Divider className="-mx-3.5" />
-            <PlaceholderMenu onSelect={insertAtCursor} />
+            <PlaceholderMenu onSelect={insertPlaceholder} />
           </>
         )}
       </Card>

@@ -8,9 +8,13 @@ export const bodySchema = z
   .string()
   .trim()
   .min(1, 'Write a message.')
-  .max(MAX_BODY_LENGTH, {
-    error: ({ input }) =>
-      `A message holds ${formatCount(MAX_BODY_LENGTH, 'character')}. Shorten this one by ${String(input).length - MAX_BODY_LENGTH}.`,
+  .superRefine(({ length }, context) => {
+    if (length > MAX_BODY_LENGTH) {
+      const limit = formatCount(MAX_BODY_LENGTH, 'character');
+      context.addIssue(
+        `A message holds ${limit}. Shorten this one by ${length - MAX_BODY_LENGTH}.`,
+      );
+    }
   });
 
 /** Inserts `text` at `cursorIndex`, with a space on each side where it would touch a word. */

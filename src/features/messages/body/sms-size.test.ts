@@ -1,10 +1,10 @@
-import { EMPTY_RENDER_CONTEXT, measureLongestSms, measureSmsText } from './sms-size';
+import { measureLongestSms, measureSmsText } from './sms-size';
 
 const SENDER = { displayName: 'Sam', phoneE164: '+14155550132' };
 
 function buildContext(...names: string[]) {
   const recipients = names.map((name, index) => ({ name, phoneE164: `+1415555010${index}` }));
-  return { ...EMPTY_RENDER_CONTEXT, recipients };
+  return { recipients, taskTitle: null, deadline: null };
 }
 
 describe('measureSmsText', () => {
@@ -44,7 +44,7 @@ describe('measureLongestSms', () => {
   });
 
   it('omits the signature for the sender’s own number', () => {
-    const context = { ...EMPTY_RENDER_CONTEXT, recipients: [{ name: 'Sam', ...SENDER }] };
+    const context = { ...buildContext(), recipients: [{ name: 'Sam', ...SENDER }] };
 
     expect(measureLongestSms('a'.repeat(155), context, SENDER).characterCount).toBe(155);
   });

@@ -17,14 +17,8 @@ export type SmsSize = {
   unicodeOverhead: { character: string; gsmSegmentCount: number } | null;
 };
 
-export const EMPTY_RENDER_CONTEXT: RenderContext = {
-  recipients: [],
-  taskTitle: null,
-  deadline: null,
-};
-
 /** Reserves room for a typical name and the signature until a recipient is known. */
-const SAMPLE_RECIPIENT: Person = { name: 'Jordan', phoneE164: '' };
+export const SAMPLE_RECIPIENT: Person = { name: 'Jordan', phoneE164: '' };
 
 export function measureSmsText(text: string): SmsSize {
   const { parts, length } = split(text);
@@ -61,7 +55,12 @@ export function measureLongestSms(
 /** Recipients with the same key receive texts of the same size, for any body. */
 function getSizeKey({ name, phoneE164 }: Person, senderPhoneE164: string): string {
   const { characterSet, bytes, length } = split(
-    renderMessageBody({ ...EMPTY_RENDER_CONTEXT, body: '{first name}', recipientName: name }),
+    renderMessageBody({
+      body: '{first name}',
+      recipientName: name,
+      taskTitle: null,
+      deadline: null,
+    }),
   );
   return [characterSet, bytes, length, phoneE164 === senderPhoneE164].join();
 }

@@ -2,7 +2,7 @@ import type { Local } from '@/features/sync/types';
 import type { Message, MessageInput } from '@/lib/api/types';
 import { getChangedFields } from '@/lib/use-draft-form';
 
-import { getDisplayedSendAt, type MessageDraft } from './message-draft';
+import { createEditDraft, getDisplayedSendAt, type MessageDraft } from './message-draft';
 
 /** Whether `message` can be edited now, or after the occurrence that it is sending. */
 export function hasEditableOccurrence({ state, nextRunAt }: Message): boolean {
@@ -27,7 +27,9 @@ export function canKeepSendAt(message: Local<Message>, sendAt: string, currentTi
 export function getMessageChanges(
   input: MessageInput,
   initialDraft: MessageDraft,
-  message: Message,
+  message: Local<Message>,
 ): Partial<MessageInput> {
-  return getChangedFields(input, { ...initialDraft, sendAt: getDisplayedSendAt(message) });
+  // A refused save can stay queued, and reverting one of its fields must replace the queued value.
+  const baseline = message.pendingChange ? createEditDraft(message) : initialDraft;
+  return getChangedFields(input, { ...baseline, sendAt: getDisplayedSendAt(message) });
 }

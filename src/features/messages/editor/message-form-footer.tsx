@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { Button, Text } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 
@@ -25,8 +27,17 @@ export function MessageFormFooter({
   const formatter = useDateFormatter();
   const sendAt = getFirstRunAt(draft, timeZone);
   const recipientCount = draft.recipients.length;
-  const estimate = formatSendEstimate({ recipientCount, sendDelaySec, sendAt }, formatter);
-  const isUpcoming = sendAt !== null && new Date(sendAt) > formatter.currentTime;
+  const estimate = useMemo(
+    () => formatSendEstimate({ recipientCount, sendDelaySec, sendAt }, formatter),
+    [recipientCount, sendDelaySec, sendAt, formatter],
+  );
+  const timeText = useMemo(
+    () =>
+      sendAt && new Date(sendAt) > formatter.currentTime
+        ? formatShortDateTime(sendAt, formatter)
+        : null,
+    [sendAt, formatter],
+  );
 
   return (
     <>
@@ -37,9 +48,7 @@ export function MessageFormFooter({
       )}
       <OfflineNote />
       <Button
-        label={
-          isUpcoming ? `${submitLabel} for ${formatShortDateTime(sendAt, formatter)}` : submitLabel
-        }
+        label={timeText ? `${submitLabel} for ${timeText}` : submitLabel}
         isLoading={isSaving}
         isDisabled={isDisabled}
         onPress={onSubmit}

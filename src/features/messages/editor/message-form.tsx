@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { FormScreen, StackHeader, Text } from '@/components/ui';
@@ -6,13 +6,13 @@ import type { Local } from '@/features/sync/types';
 import { InsertTemplateButton } from '@/features/templates/components/insert-template-button';
 import { SaveAsTemplateButton } from '@/features/templates/components/save-as-template-button';
 import type { Message } from '@/lib/api/types';
+import { useScrollToError } from '@/lib/use-scroll-to-error';
 
 import type { MessageDraft } from './message-draft';
 import { MessageFormFooter } from './message-form-footer';
 import { RecipientsField } from './recipients/recipients-field';
 import { ScheduleSection } from './schedule-section';
 import { useMessageForm } from './use-message-form';
-import { useScrollToError } from './use-scroll-to-error';
 import { BodyField } from '../body/body-field';
 
 type MessageFormProps = {
@@ -34,10 +34,18 @@ export function MessageForm({
 }: MessageFormProps) {
   const form = useMessageForm(initialDraft, editedMessage);
   const { values: draft, errors, updateValues } = form;
-  const { scrollRef, contentRef, recipientsRef, bodyRef, scheduleRef } = useScrollToError(
-    errors,
-    form.failure,
-  );
+  const { body, ...draftWithoutBody } = draft;
+  const recipientsRef = useRef<View>(null);
+  const bodyRef = useRef<View>(null);
+  const scheduleRef = useRef<View>(null);
+  const { scrollRef, contentRef } = useScrollToError(form.failure, [
+    { ref: recipientsRef, error: errors.recipients },
+    { ref: bodyRef, error: errors.body },
+    {
+      ref: scheduleRef,
+      error: errors.sendAt ?? errors.repeatUntil ?? errors.taskTitle ?? errors.deadline,
+    },
+  ]);
 
   return (
     <FormScreen
@@ -68,14 +76,14 @@ export function MessageForm({
         </View>
         <View ref={bodyRef} collapsable={false}>
           <BodyField
-            value={draft.body}
+            value={body}
             renderContext={draft}
             error={errors.body}
-            onChange={(body) => updateValues({ body })}
+            onChange={(text) => updateValues({ body: text })}
             renderActions={(insertAtCursor) => (
               <>
                 <InsertTemplateButton onInsert={insertAtCursor} />
-                <SaveAsTemplateButton body={draft.body} />
+                <SaveAsTemplateButton body={body} />
               </>
             )}
           />
@@ -84,7 +92,7 @@ export function MessageForm({
           </Text>
         </View>
         <View ref={scheduleRef} collapsable={false}>
-          <ScheduleSection draft={draft} errors={errors} onChange={updateValues} />
+          <ScheduleSection draft={draftWithoutBody} errors={errors} onChange={updateValues} />
         </View>
       </View>
       {form.discardSheet}

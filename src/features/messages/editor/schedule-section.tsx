@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { Divider, SectionHeader, TextButton } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
@@ -8,6 +8,7 @@ import type { MessageDraft } from './message-draft';
 import { listSendTimeWarnings, type SendTimeWarning } from './send-time-warnings';
 import { TaskRow } from './task-row';
 import { FieldNote, type FieldNoteProps } from '../components/field-note';
+import { arePropsEqual } from '../schedule/are-props-equal';
 import { ScheduleFields } from '../schedule/schedule-fields';
 import { formatShortDateTime } from '../schedule/schedule-text';
 import { suggestSendAt, type TimePresetId } from '../schedule/time-presets';
@@ -20,12 +21,16 @@ const WARNING_NOTES: Record<SendTimeWarning, Pick<FieldNoteProps, 'icon' | 'text
 };
 
 type ScheduleSectionProps = {
-  draft: MessageDraft;
+  draft: Omit<MessageDraft, 'body'>;
   errors: FormErrors<MessageDraft>;
   onChange: (changes: Partial<MessageDraft>) => void;
 };
 
-export function ScheduleSection({ draft, errors, onChange }: ScheduleSectionProps) {
+export const ScheduleSection = memo(function ScheduleSection({
+  draft,
+  errors,
+  onChange,
+}: ScheduleSectionProps) {
   const profile = useProfile();
   const formatter = useDateFormatter();
   const [appliedSuggestion, setAppliedSuggestion] = useState<string | null>(null);
@@ -86,4 +91,4 @@ export function ScheduleSection({ draft, errors, onChange }: ScheduleSectionProp
       </ScheduleFields>
     </>
   );
-}
+}, arePropsEqual);

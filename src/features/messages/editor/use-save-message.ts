@@ -1,4 +1,4 @@
-import { showSuccessToast, showErrorToast } from '@/components/ui';
+import { showSuccessToast, showWarningToast } from '@/components/ui';
 import { useDateFormatter } from '@/features/profile/use-profile';
 import type { MessageInput } from '@/lib/api/types';
 
@@ -18,7 +18,7 @@ export function useSaveMessage() {
       const firstRunAt = getFirstRunAt(input, formatter.timeZone) ?? input.sendAt;
       showSuccessToast(`Scheduled for ${formatShortDateTime(firstRunAt, formatter)}`);
     } else {
-      showErrorToast('Saved on this phone. It isn’t scheduled until you reconnect.');
+      showWarningToast('Saved on this phone. It isn’t scheduled until you reconnect.');
     }
   }
 
@@ -27,7 +27,7 @@ export function useSaveMessage() {
     if (status === 'synced') {
       showSuccessToast('Changes saved');
     } else {
-      showErrorToast('Saved on this phone. Your changes don’t apply until you reconnect.');
+      showWarningToast('Saved on this phone. Your changes don’t apply until you reconnect.');
     }
   }
 

@@ -14,6 +14,7 @@ type OptionalDateRowProps = {
   value: string | null;
   /** The picker starts on this instant's date and offers no earlier one. Defaults to today. */
   minimumInstant?: Instant | null;
+  isDisabled?: boolean;
   onChange: (value: string | null) => void;
 };
 

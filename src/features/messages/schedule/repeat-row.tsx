@@ -48,19 +48,18 @@ export function RepeatRow({ schedule, error, onChange }: RepeatRowProps) {
             />
           ))}
         </View>
-        {schedule.repeat !== 'none' && (
-          <Card>
-            <OptionalDateRow
-              icon="stop-circle-outline"
-              tone="secondary"
-              title="End date"
-              value={schedule.repeatUntil}
-              minimumInstant={schedule.sendAt}
-              onChange={(repeatUntil) => onChange({ repeatUntil })}
-            />
-            <FieldErrorNote error={error} />
-          </Card>
-        )}
+        <Card>
+          <OptionalDateRow
+            icon="stop-circle-outline"
+            tone="secondary"
+            title="End date"
+            value={schedule.repeatUntil}
+            minimumInstant={schedule.sendAt}
+            isDisabled={schedule.repeat === 'none'}
+            onChange={(repeatUntil) => onChange({ repeatUntil })}
+          />
+          <FieldErrorNote error={error} />
+        </Card>
         <Button label="Done" onPress={closeSheet} />
       </Sheet>
     </>

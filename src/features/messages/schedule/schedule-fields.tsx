@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Divider } from '@/components/ui';
@@ -6,6 +6,7 @@ import { TimeZoneNote } from '@/features/profile/time-zone-note';
 import { useDateFormatter } from '@/features/profile/use-profile';
 import type { FormErrors } from '@/lib/use-draft-form';
 
+import { arePropsEqual } from './are-props-equal';
 import { RepeatRow } from './repeat-row';
 import { getFirstRunAt, type Schedule } from './schedule';
 import { SendTimeRow } from './send-time-row';
@@ -25,7 +26,7 @@ type ScheduleFieldsProps = {
 };
 
 /** The time presets, the send time and the repeat. */
-export function ScheduleFields({
+export const ScheduleFields = memo(function ScheduleFields({
   schedule,
   errors,
   presetIds,
@@ -53,13 +54,9 @@ export function ScheduleFields({
         )}
         {sendTimeNotes}
         <Divider />
-        <RepeatRow
-          schedule={schedule}
-          error={errors.repeatUntil ?? errors.repeat}
-          onChange={onChange}
-        />
+        <RepeatRow schedule={schedule} error={errors.repeatUntil} onChange={onChange} />
         {children}
       </Card>
     </View>
   );
-}
+}, arePropsEqual);

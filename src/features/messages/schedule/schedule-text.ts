@@ -36,31 +36,31 @@ export function formatRepeat({ repeat, repeatUntil }: Schedule, formatter: DateF
     : `${label}, no end`;
 }
 
-/** Names the days on which `repeat` runs, when its label alone does not. */
+/** Names the days on which `repeat` runs. */
 export function describeRepeatDays(
   repeat: Repeat,
   sendAt: string | null,
   { formatPattern }: DateFormatter,
-): string | undefined {
-  if (repeat === 'weekdays') {
-    return 'Monday to Friday';
-  }
-  if (sendAt === null) {
-    return undefined;
-  }
+): string {
   switch (repeat) {
+    case 'none':
+      return 'Send it once';
+    case 'daily':
+      return 'Every day';
+    case 'weekdays':
+      return 'Monday to Friday';
     case 'weekly':
-      return `Every ${formatPattern(sendAt, 'EEEE')}`;
+      return `Every ${sendAt ? formatPattern(sendAt, 'EEEE') : 'week'}`;
     case 'monthly':
-      return Number(formatPattern(sendAt, 'd')) > SHORTEST_MONTH_DAY_COUNT
-        ? `On the ${formatPattern(sendAt, 'do')}, or the last day of a shorter month`
-        : `On the ${formatPattern(sendAt, 'do')}`;
+      if (sendAt && Number(formatPattern(sendAt, 'd')) > SHORTEST_MONTH_DAY_COUNT) {
+        return `On the ${formatPattern(sendAt, 'do')}, or the last day of a shorter month`;
+      }
+      return sendAt ? `On the ${formatPattern(sendAt, 'do')}` : 'Every month';
     case 'yearly':
-      return formatPattern(sendAt, 'MM-dd') === '02-29'
-        ? 'Every February 29, or the 28th in other years'
-        : `Every ${formatPattern(sendAt, 'MMMM d')}`;
-    default:
-      return undefined;
+      if (sendAt && formatPattern(sendAt, 'MM-dd') === '02-29') {
+        return 'Every February 29, or the 28th in other years';
+      }
+      return `Every ${sendAt ? formatPattern(sendAt, 'MMMM d') : 'year'}`;
   }
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button, Sheet, type SheetControlProps, Text, TextField } from '@/components/ui';
@@ -57,6 +57,12 @@ function SelfTaskForm({ initialTitle, onChangeTitle, onSaved }: SelfTaskFormProp
       onSaved();
     },
   });
+  const { taskTitle, ...schedule } = values;
+  const firstRunAt = getFirstRunAt(schedule, timeZone);
+  const submitLabel = useMemo(
+    () => formatSubmitLabel(firstRunAt, formatter),
+    [firstRunAt, formatter],
+  );
 
   return (
     <>
@@ -66,16 +72,16 @@ function SelfTaskForm({ initialTitle, onChangeTitle, onSaved }: SelfTaskFormProp
         label="Reminder"
         placeholder="What do you need to do?"
         returnKeyType="done"
-        value={values.taskTitle}
+        value={taskTitle}
         error={errors.taskTitle}
-        onChangeText={(taskTitle) => {
-          updateValues({ taskTitle });
-          onChangeTitle(taskTitle);
+        onChangeText={(text) => {
+          updateValues({ taskTitle: text });
+          onChangeTitle(text);
         }}
       />
       <View className="-mt-1">
         <ScheduleFields
-          schedule={values}
+          schedule={schedule}
           errors={errors}
           presetIds={PRESET_IDS}
           onChange={updateValues}
@@ -85,11 +91,7 @@ function SelfTaskForm({ initialTitle, onChangeTitle, onSaved }: SelfTaskFormProp
         To your number, {formatPhoneNumber(phoneE164, region)}
       </Text>
       <OfflineNote />
-      <Button
-        label={formatSubmitLabel(getFirstRunAt(values, timeZone), formatter)}
-        isLoading={isSaving}
-        onPress={submitForm}
-      />
+      <Button label={submitLabel} isLoading={isSaving} onPress={submitForm} />
     </>
   );
 }

@@ -2,17 +2,18 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, Card, Text, Touchable } from '@/components/ui';
-import { EMPTY_RENDER_CONTEXT, measureLongestSms } from '@/features/messages/body/sms-size';
+import { measureLongestSms } from '@/features/messages/body/sms-size';
 import { useProfile } from '@/features/profile/use-profile';
 import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
 import type { Template } from '@/lib/api/types';
 
+import { SAMPLE_MESSAGE } from '../sample-message';
 import { TemplateSummary } from './template-summary';
 
 export function TemplateCard({ template }: { template: Local<Template> }) {
   const { id, title, body, pendingChange } = template;
-  const { segmentCount } = measureLongestSms(body, EMPTY_RENDER_CONTEXT, useProfile());
+  const { segmentCount } = measureLongestSms(body, SAMPLE_MESSAGE, useProfile());
 
   return (
     <Card className="mb-3 px-0">

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Chip } from '@/components/ui';
+import { getShortName } from '@/features/contacts/person';
 import { useGroups } from '@/features/groups/api';
 import { useProfile } from '@/features/profile/use-profile';
 import type { Group } from '@/lib/api/types';
@@ -51,7 +52,8 @@ export function RecipientChips({ recipients, onChange }: RecipientsProps) {
           key={group.id}
           variant="accent"
           icon="people"
-          label={`${group.name} · ${recipientCount}`}
+          label={group.name}
+          suffix={`· ${recipientCount}`}
           aria-label={`${group.name}, ${formatCount(recipientCount, 'person', 'people')}`}
           trailingIcon="chevron-down"
           onPress={() => openSheet(group)}
@@ -61,7 +63,10 @@ export function RecipientChips({ recipients, onChange }: RecipientsProps) {
         <Chip
           key={recipient.phoneE164}
           variant="accent"
-          label={formatRecipientName(recipient, profile)}
+          label={formatRecipientName(
+            { ...recipient, name: getShortName(recipient, recipients) },
+            profile,
+          )}
           aria-label={`Remove ${formatRecipientName(recipient, profile)}`}
           trailingIcon="close"
           onPress={() => onChange(removeRecipient(recipients, recipient.phoneE164))}

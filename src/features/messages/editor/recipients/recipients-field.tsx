@@ -6,6 +6,7 @@ import {
   Card,
   Divider,
   Field,
+  Icon,
   showSuccessToast,
   Text,
   TextButton,
@@ -57,20 +58,25 @@ export function RecipientsField({
     <>
       <Field error={error}>
         <Card className={twJoin(error && 'border-danger')}>
-          <View className="flex-row gap-2 py-1.5">
-            <Text color="muted" className="pt-3">
+          <View className="flex-row items-start py-1.5">
+            <Text variant="rowLabel" className="pt-3 pr-2">
               To
             </Text>
-            <View className="flex-1 flex-row flex-wrap gap-x-2">
+            <View className="shrink flex-row flex-wrap gap-x-1.5">
               <RecipientChips recipients={recipients} onChange={onChange} />
-              <Touchable
-                aria-label="Type a number"
-                onPress={() => setOpenSheet('number')}
-                className="min-h-11 grow justify-center"
-              >
-                <Text color="muted">{recipients.length > 0 ? '+ Number' : 'Type a number'}</Text>
-              </Touchable>
             </View>
+            <Touchable
+              aria-label="Type a number"
+              onPress={() => setOpenSheet('number')}
+              className="-mr-3.5 min-h-11 min-w-11 grow flex-row items-center justify-end pr-3.5"
+            >
+              {recipients.length === 0 && (
+                <Text color="muted" className="flex-1">
+                  Type a number
+                </Text>
+              )}
+              <Icon name="keypad-outline" size={18} color="accent" />
+            </Touchable>
           </View>
           <Divider className="-mx-3.5" />
           <View className="flex-row flex-wrap justify-between gap-x-2">
