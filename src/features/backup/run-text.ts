@@ -5,8 +5,6 @@ import { formatCount } from '@/lib/text';
 import type { BackupRun } from './types';
 
 const FAILURE_REASONS: Partial<Record<ErrorCode, string>> = {
-  sheet_modified: 'Stopped: the spreadsheet had unrestored edits',
-  stale_preview: 'Stopped: the preview was out of date',
   reauth_required: 'Failed: no access to Google Drive',
   google_unavailable: 'Failed: Google wasn’t responding',
   backup_not_found: 'Failed: no spreadsheet was found',

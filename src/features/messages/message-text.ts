@@ -5,6 +5,8 @@ import { formatPersonName } from '@/lib/phone-numbers';
 import { formatCount } from '@/lib/text';
 import { renderMessageBody } from '@rules/sms-text';
 
+const MAX_INLINE_LENGTH = 28;
+
 type Addressee = Pick<Recipient, 'name' | 'phoneE164'>;
 
 export function formatRecipientName(recipient: Addressee, profile: Profile): string {
@@ -29,6 +31,17 @@ export function formatPreview({
   return text.replace(/\s+/g, ' ').trim();
 }
 
+/** Shortens a title or name that is part of a sentence. */
+export function truncateText(text: string): string {
+  const characters = Array.from(text);
+  return characters.length > MAX_INLINE_LENGTH
+    ? `${characters
+        .slice(0, MAX_INLINE_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
+}
+
 export function countDeliveries(occurrence: OccurrenceSummary): number {
   const { queuedCount, sentCount, deliveredCount, failedCount, cancelledCount } = occurrence;
   return queuedCount + sentCount + deliveredCount + failedCount + cancelledCount;
@@ -46,7 +59,7 @@ export function formatFailureTitle(deliveryCount: number): string {
 
 /** Counts texts, not people: a repeat can fail several times for one recipient. */
 export function formatFailureRecipient(failure: MessageFailure, profile: Profile): string {
-  const name = formatPersonName(failure.firstRecipient, profile.region);
+  const name = truncateText(formatPersonName(failure.firstRecipient, profile.region));
   return failure.deliveryCount === 1 ? `to ${name}` : `including one to ${name}`;
 }
 

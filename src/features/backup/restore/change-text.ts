@@ -47,7 +47,7 @@ const COLUMN_LABELS: Partial<Record<SheetColumn, string>> = {
 
 const WARNINGS: Record<RestoreWarning, string> = {
   cancelled_send_at_passed:
-    'Its send time has passed, so it will be Cancelled. To send it, fix sendAt before you apply.',
+    'Its send time has passed, so it will be Cancelled. To send it, fix sendAt first.',
   cancelled_by_state: 'It will be Cancelled, because its state cell isn’t “scheduled”.',
   utc_offset_differs:
     'The offset at the end of sendAt isn’t your time zone’s on that date. Check the time, or delete the offset.',
@@ -62,12 +62,16 @@ export function describeRestoreChange(
   context: FormatContext,
 ): ChangeDescription {
   const { action, kind, label, fields, schedule, warning } = change;
+  // A person without a name is labeled with their number.
+  const isNumberLabel = fields.some(
+    ({ column, newValue }) => column === 'phone' && newValue === label,
+  );
 
   return {
-    title: `${KIND_LABELS[kind]} “${label}”`,
+    title: `${KIND_LABELS[kind]} ${isNumberLabel ? formatPhoneNumber(label, context.region) : `“${label}”`}`,
     captions: listCaptions(change, context),
     differences: action === 'update' ? fields.map((field) => describeField(field, context)) : [],
-    schedule: schedule && formatSchedule(schedule, context.formatter),
+    schedule: action === 'add' && schedule ? formatSchedule(schedule, context.formatter) : null,
     warning: warning && WARNINGS[warning],
   };
 }
@@ -91,11 +95,21 @@ function describeField(
   { column, oldValue, newValue }: FieldChange,
   context: FormatContext,
 ): FieldDifference {
+  const label = COLUMN_LABELS[column] ?? column;
+  const { getDayOffset, formatTime } = context.formatter;
+  if (
+    column === 'sendAt' &&
+    oldValue &&
+    newValue &&
+    getDayOffset(oldValue) === getDayOffset(newValue)
+  ) {
+    return { label, oldText: formatTime(oldValue), newText: formatTime(newValue) };
+  }
   const texts = {
     oldText: formatValue(column, oldValue, context),
     newText: formatValue(column, newValue, context),
   };
-  return { label: COLUMN_LABELS[column] ?? column, ...trimCommonWords(texts) };
+  return { label, ...trimCommonWords(texts) };
 }
 
 function formatValue(

@@ -57,8 +57,8 @@ function CardRowContent({ item, resendControl, onModeChange }: ItemProps<CardRow
       return <DeliveryRow delivery={item.delivery} />;
     case 'formerText':
       return (
-        <Text variant="caption" color="muted" className="py-3">
-          The text then: <Text variant="caption">{item.text}</Text>
+        <Text variant="caption" color="muted" numberOfLines={6} className="my-3">
+          Text at the time: <Text variant="caption">{item.text}</Text>
         </Text>
       );
     case 'occurrenceToggle':
@@ -107,14 +107,16 @@ function OccurrenceToggle({ occurrence, isExpanded, onPress }: OccurrenceToggleP
       onPress={onPress}
       className="min-h-[50px] flex-row items-center gap-2 py-2"
     >
-      <Text variant="rowLabel">{day}</Text>
-      <Text
-        variant="caption"
-        color={occurrence.failedCount > 0 ? 'danger' : 'muted'}
-        className="flex-1 text-right"
-      >
-        {counts}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="rowLabel">{day}</Text>
+        <Text
+          variant="caption"
+          color={occurrence.failedCount > 0 ? 'danger' : 'muted'}
+          className="shrink"
+        >
+          {counts}
+        </Text>
+      </View>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
     </Touchable>
   );

@@ -13,14 +13,18 @@ export function FailureNotice({
   onPress: () => void;
 }) {
   const profile = useProfile();
-  const formatter = useDateFormatter();
+  const day = useDateFormatter().formatDay(failure.occurrenceAt);
 
   return (
     <Banner
       tone="danger"
       icon="alert-circle-outline"
       title={formatFailureTitle(failure.deliveryCount)}
-      description={`${formatter.formatDay(failure.occurrenceAt)}, ${formatFailureRecipient(failure, profile)}`}
+      description={
+        failure.deliveryCount === 1
+          ? `${day}, ${formatFailureRecipient(failure, profile)}`
+          : `Most recent: ${day}`
+      }
       onPress={onPress}
     />
   );

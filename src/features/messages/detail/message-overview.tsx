@@ -7,9 +7,9 @@ import type { Local } from '@/features/sync/types';
 import type { Message, Occurrence } from '@/lib/api/types';
 import { formatPersonName } from '@/lib/phone-numbers';
 
-import { StateBadge } from '../components/state-badge';
 import { ReceivedText } from './received-text';
 import { ScheduleCard } from './schedule-card';
+import { StateBadge } from '../components/state-badge';
 
 type MessageOverviewProps = {
   message: Local<Message>;
@@ -22,15 +22,11 @@ export function MessageOverview({ message, latestOccurrence, onSkip }: MessageOv
 
   return (
     <>
-      <View className="flex-row items-start gap-3">
-        <Text role="heading" variant="heading" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+        <Text role="heading" variant="heading" className="shrink">
           {message.taskTitle ?? formatAddressees(message, profile)}
         </Text>
-        {!message.pendingChange && (
-          <View className="pt-[3px]">
-            <StateBadge state={message.state} />
-          </View>
-        )}
+        {!message.pendingChange && <StateBadge state={message.state} />}
       </View>
       <ReceivedText message={message} latestOccurrence={latestOccurrence} />
       <ScheduleCard message={message} onSkip={onSkip} />

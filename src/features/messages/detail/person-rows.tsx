@@ -45,7 +45,7 @@ function PersonRow({ person, isNumberShown, badge, caption }: PersonRowProps) {
       {/* The badge wraps under the text on a narrow screen and with large text. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="shrink grow basis-[100px]">
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
           {captions.map((text, index) => (

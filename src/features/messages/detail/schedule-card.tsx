@@ -15,8 +15,8 @@ import type { Local } from '@/features/sync/types';
 import type { Message } from '@/lib/api/types';
 import { parseLocalDate } from '@/lib/dates';
 
-import { SendingProgress } from '../components/sending-progress';
 import { getScheduleSummary } from './schedule-summary';
+import { SendingProgress } from '../components/sending-progress';
 
 type ScheduleCardProps = { message: Local<Message>; onSkip: (() => void) | undefined };
 

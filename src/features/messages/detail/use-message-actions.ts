@@ -1,13 +1,12 @@
 import { useNavigation } from 'expo-router';
 
-import { showSuccessToast } from '@/components/ui';
+import { showSuccessToast, showWarningToast } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 import type { Delivery, Message } from '@/lib/api/types';
 import { navigateBack } from '@/lib/navigation';
 import { formatCount } from '@/lib/text';
 
 import { useCancelMessage, useDeleteMessage, useResendMessage, useSkipOccurrence } from '../api';
-import { hasUnsentTexts } from '../api/local-message';
 import {
   getCancelConfirmation,
   getDeleteConfirmation,
@@ -15,6 +14,7 @@ import {
   getSkipConfirmation,
 } from './confirmations';
 import { useConfirmedAction } from './use-confirmed-action';
+import { hasUnsentTexts } from '../api/local-message';
 
 /** Each request function asks for confirmation where one is needed. Render `confirmSheet`. */
 export function useMessageActions(message: Message) {
@@ -34,13 +34,14 @@ export function useMessageActions(message: Message) {
     }
   }
 
-  // A queued cancel or delete gets no success toast: the screen then warns that it may still send.
   function requestCancel() {
     requestAction(getCancelConfirmation(message), async () => {
       const { status } = await cancelMutation.mutateAsync(id);
-      if (status !== 'queued') {
-        showSuccessToast('Message cancelled');
+      if (status === 'queued') {
+        showWarningToast('Not cancelled yet. Reconnect to stop it.');
+        return;
       }
+      showSuccessToast('Message cancelled');
       if (status === 'discarded') {
         closeScreen();
       }
@@ -50,10 +51,12 @@ export function useMessageActions(message: Message) {
   function requestDelete() {
     requestAction(getDeleteConfirmation(message), async () => {
       const { status } = await deleteMutation.mutateAsync(id);
-      if (status !== 'queued' || !hasUnsentTexts(message)) {
-        showSuccessToast('Message deleted');
-        closeScreen();
+      if (status === 'queued' && hasUnsentTexts(message)) {
+        showWarningToast('Not deleted yet. Reconnect to stop it.');
+        return;
       }
+      showSuccessToast('Message deleted');
+      closeScreen();
     });
   }
 

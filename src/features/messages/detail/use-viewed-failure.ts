@@ -30,13 +30,18 @@ export function useViewedFailure(
     ({ occurrenceAt, failedCount }) => occurrenceAt === failure?.occurrenceAt && failedCount > 0,
   );
   const oldestLoadedAt = occurrences.at(-1)?.occurrenceAt;
+  const loadedFailureCount = occurrences.reduce((sum, { failedCount }) => sum + failedCount, 0);
+  const needsNextPage =
+    newFailure !== undefined &&
+    oldestLoadedAt !== undefined &&
+    (newFailure.occurrenceAt < oldestLoadedAt || loadedFailureCount < newFailure.deliveryCount);
   const fetchNextPage = useEffectEvent(occurrencesQuery.fetchNextPage);
 
   useEffect(() => {
-    if (failure && oldestLoadedAt && failure.occurrenceAt < oldestLoadedAt) {
+    if (needsNextPage) {
       fetchNextPage();
     }
-  }, [failure, oldestLoadedAt]);
+  }, [needsNextPage, oldestLoadedAt]);
 
   useEffect(() => {
     // If the request fails, the failure stays on Home's banner, so no error is reported here.

@@ -5,7 +5,12 @@ import { useProfile } from '@/features/profile/use-profile';
 import type { FailureList } from '@/lib/api/types';
 import { formatCount } from '@/lib/text';
 
-import { formatFailureRecipient, formatFailureTitle } from '../message-text';
+import {
+  formatFailureRecipient,
+  formatFailureTitle,
+  formatPreview,
+  truncateText,
+} from '../message-text';
 
 /** Opens the message that has unacknowledged failures, or their list when several have. */
 export function FailuresBanner({ failures }: { failures: FailureList }) {
@@ -23,7 +28,7 @@ export function FailuresBanner({ failures }: { failures: FailureList }) {
       title={formatFailureTitle(failures.deliveryCount)}
       description={
         isSingleMessage
-          ? `${failure.taskTitle ?? 'Your message'}, ${formatFailureRecipient(failure, profile)}`
+          ? `${truncateText(failure.taskTitle ?? formatPreview(failure))}, ${formatFailureRecipient(failure, profile)}`
           : `See who missed ${formatCount(failures.messageCount, 'message')}`
       }
       onPress={() =>

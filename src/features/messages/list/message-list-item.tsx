@@ -6,9 +6,9 @@ import type { Local } from '@/features/sync/types';
 import type { MessageFilter, MessageSummary } from '@/lib/api/types';
 import { type DateFormatter, getLocalDate } from '@/lib/dates';
 
-import { getSortTime } from '../api/list-rules';
 import { MessageRow } from './message-row';
 import { getRowStatus } from './row-status';
+import { getSortTime } from '../api/list-rules';
 
 type MessageListItemProps = {
   message: Local<MessageSummary>;

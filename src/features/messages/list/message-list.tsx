@@ -43,7 +43,7 @@ export function MessageList({ filter, search, query }: MessageListProps) {
           <OfflineBanner className="mt-2" />
           <SyncFailureBanner className="mt-2" />
           {failuresQuery.data && <FailuresBanner failures={failuresQuery.data} />}
-          <TimeZoneNote className="pt-3" />
+          {messages.length > 0 && <TimeZoneNote className="pt-3" />}
         </View>
       }
       ListEmptyComponent={<MessageListPlaceholder filter={filter} search={search} query={query} />}

@@ -44,11 +44,11 @@ export function MessageRow({ message, time, status }: MessageRowProps) {
             {name}
           </Text>
           {otherCount > 0 && (
-            <Text variant="rowTitle" color="muted">
+            <Text variant="rowTitle" color="muted" className="shrink-0">
               +{otherCount}
             </Text>
           )}
-          <Text variant="label" className="ml-auto pl-2 font-semibold">
+          <Text variant="label" className="ml-auto shrink-0 pl-2 font-semibold">
             {time}
           </Text>
         </View>

@@ -1,0 +1,223 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { router, useIsFocused } from 'expo-router';
+
+import type { Message, Occurrence } from '@/lib/api/types';
+import { buildErrorReply, createApiStub } from '@/test/api-stub';
+import {
+  buildDelivery,
+  buildInstant,
+  buildMessage,
+  buildOccurrence,
+  buildPage,
+  DAY_MS,
+} from '@/test/factories';
+import { buildFailedDelivery, buildFailureList } from '@/test/failure-factories';
+import { pressButton } from '@/test/press-button';
+import { renderWithProviders } from '@/test/render';
+
+import { MessageDetailScreen } from './message-detail-screen';
+
+jest.mock('expo-router', () => ({
+  router: { navigate: jest.fn(), back: jest.fn(), canGoBack: () => true },
+  useLocalSearchParams: () => ({ id: 'message-0' }),
+  useNavigation: () => ({ isFocused: () => true }),
+  useIsFocused: jest.fn(),
+}));
+jest.useFakeTimers({ now: new Date('2027-01-08T18:00Z') });
+
+const ACKNOWLEDGE_ROUTE = 'POST /messages/:id/acknowledge-failures';
+const FAILED_OCCURRENCE = buildOccurrence({ deliveries: [buildFailedDelivery()] });
+
+function createDetailApi(overrides: Partial<Message> = {}, occurrences: Occurrence[] = []) {
+  const api = createApiStub();
+  const message = buildMessage({
+    id: 'message-0',
+    latestOccurrence: occurrences[0] ?? null,
+    ...overrides,
+  });
+  api.on('GET /messages/:id', message);
+  api.on('POST /messages/:id/:action', message);
+  api.on('GET /messages/:id/occurrences', buildPage(occurrences));
+  return api;
+}
+
+beforeEach(() => {
+  jest.mocked(useIsFocused).mockReturnValue(true);
+});
+
+describe('content', () => {
+  it('shows the next text as the first recipient will get it', async () => {
+    await renderWithProviders(<MessageDetailScreen />, {
+      api: createDetailApi({ body: 'Hi {first name}' }),
+    });
+
+    expect(await screen.findByText('Hi Daniel\n- Sam')).toBeOnTheScreen();
+  });
+
+  it('shows a sent text with the signature that it had then', async () => {
+    const occurrence = buildOccurrence({
+      deliveries: [buildDelivery({ text: 'Hello\n- Samantha' })],
+    });
+
+    await renderWithProviders(<MessageDetailScreen />, {
+      api: createDetailApi({ state: 'sent' }, [occurrence]),
+    });
+
+    expect(await screen.findByText('Hello\n- Samantha')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a deleted message', buildErrorReply(404, 'not_found')],
+    ['a malformed id', buildErrorReply(400, 'validation_failed')],
+  ])('has its own state for %s', async (_description, reply) => {
+    const api = createApiStub();
+    api.on('GET /messages/:id', reply);
+
+    await renderWithProviders(<MessageDetailScreen />, { api });
+
+    expect(
+      await screen.findByRole('heading', { name: 'This message isn’t here' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('actions', () => {
+  it.each<[string, Partial<Message>, string[]]>([
+    [
+      'scheduled repeat',
+      { repeat: 'weekly' },
+      ['Skip', 'Resend to 1 failed', 'Cancel message', 'Edit'],
+    ],
+    ['sending one-off', { state: 'sending' }, ['Resend to 1 failed', 'Cancel message']],
+    ['failed one-off', { state: 'failed' }, ['Resend to 1 failed']],
+    ['cancelled repeat', { state: 'cancelled', repeat: 'weekly' }, ['Duplicate']],
+  ])(
+    'offers only what applies to a %s with a failure',
+    async (_description, overrides, expectedLabels) => {
+      await renderWithProviders(<MessageDetailScreen />, {
+        api: createDetailApi(overrides, [FAILED_OCCURRENCE]),
+      });
+
+      await screen.findByLabelText(/^Noor Haddad, Failed/);
+      const labels = screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
+      expect(labels).toEqual(['Back', 'More actions', ...expectedLabels]);
+    },
+  );
+
+  it('does not cancel when the user keeps the message', async () => {
+    const { api } = await renderWithProviders(<MessageDetailScreen />, { api: createDetailApi() });
+
+    await pressButton('Cancel message');
+    await pressButton('Keep it');
+
+    expect(api.getRequests('POST /messages/:id/cancel')).toEqual([]);
+  });
+
+  it('warns that a message deleted offline will still send', async () => {
+    const { api } = await renderWithProviders(<MessageDetailScreen />, { api: createDetailApi() });
+    await pressButton('More actions');
+    api.setOffline(true);
+
+    await pressButton(/^Delete,/);
+    await pressButton('Delete message');
+
+    expect(await screen.findByText('Will still send unless you reconnect')).toBeOnTheScreen();
+    expect(router.back).not.toHaveBeenCalled();
+  });
+
+  it('skips the occurrence that the sheet named, even if the repeat has advanced since', async () => {
+    const sendAt = '2027-01-09T17:00:00.000Z';
+    const { api } = await renderWithProviders(<MessageDetailScreen />, {
+      api: createDetailApi({ repeat: 'daily', sendAt }),
+    });
+    await pressButton('Skip');
+    api.on(
+      'GET /messages/:id',
+      buildMessage({ id: 'message-0', repeat: 'daily', sendAt: '2027-01-10T17:00:00.000Z' }),
+    );
+    await screen.findByText(/^Next: Sun, Jan 10/, {}, { timeout: 30_000 });
+
+    await pressButton('Skip this one');
+
+    await waitFor(() =>
+      expect(api.getRequests('POST /messages/:id/skip')).toMatchObject([
+        { body: { occurrenceAt: sendAt } },
+      ]),
+    );
+  });
+
+  it('resends a text that is known to have failed without asking', async () => {
+    const api = createDetailApi({ state: 'failed' }, [FAILED_OCCURRENCE]);
+    await renderWithProviders(<MessageDetailScreen />, { api });
+
+    await pressButton('Resend to 1 failed');
+
+    await waitFor(() => expect(api.getRequests('POST /messages/:id/resend')).toHaveLength(1));
+  });
+
+  it.each([
+    ['outcome_unknown', /Noor Haddad may already have this text/],
+    ['opted_out', /Noor Haddad replied STOP/],
+  ] as const)('warns before it resends after %s', async (error, expectedWarning) => {
+    const occurrence = buildOccurrence({ deliveries: [buildFailedDelivery({ error })] });
+    const api = createDetailApi({ state: 'failed' }, [occurrence]);
+    await renderWithProviders(<MessageDetailScreen />, { api });
+
+    await pressButton('Resend to 1 failed');
+
+    expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
+    expect(api.getRequests('POST /messages/:id/resend')).toEqual([]);
+  });
+});
+
+describe('unacknowledged failures', () => {
+  function createFailureApi() {
+    const api = createDetailApi({ repeat: 'daily' }, [FAILED_OCCURRENCE]);
+    api.on('GET /failures', buildFailureList({ occurrenceAt: FAILED_OCCURRENCE.occurrenceAt }));
+    api.on(ACKNOWLEDGE_ROUTE, () => api.on('GET /failures', buildFailureList()));
+    return api;
+  }
+
+  it('stay at the top of the screen after they are acknowledged', async () => {
+    const { api } = await renderWithProviders(<MessageDetailScreen />, { api: createFailureApi() });
+
+    await waitFor(() => expect(api.getRequests('GET /failures')).toHaveLength(2));
+
+    expect(api.getRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(1);
+    expect(await screen.findByRole('button', { name: /^1 text didn’t arrive/ })).toBeOnTheScreen();
+  });
+
+  it('are loaded from a later page and shown expanded', async () => {
+    const api = createFailureApi();
+    const firstPage = buildPage(
+      [buildOccurrence({ occurrenceAt: buildInstant(DAY_MS) })],
+      'cursor-1',
+    );
+    api.on('GET /messages/:id/occurrences', ({ query }) =>
+      query.cursor ? buildPage([FAILED_OCCURRENCE]) : firstPage,
+    );
+
+    await renderWithProviders(<MessageDetailScreen />, { api });
+
+    expect(await screen.findByLabelText(/^Noor Haddad, Failed/)).toBeOnTheScreen();
+  });
+
+  it('are not acknowledged when the occurrences fail to load', async () => {
+    const api = createFailureApi();
+    api.on('GET /messages/:id/occurrences', buildErrorReply(429, 'rate_limited'));
+
+    await renderWithProviders(<MessageDetailScreen />, { api });
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(api.getRequests(ACKNOWLEDGE_ROUTE)).toEqual([]);
+  });
+
+  it('are not acknowledged while another screen covers this one', async () => {
+    jest.mocked(useIsFocused).mockReturnValue(false);
+
+    const { api } = await renderWithProviders(<MessageDetailScreen />, { api: createFailureApi() });
+
+    await screen.findByRole('button', { name: /^1 text didn’t arrive/ });
+    expect(api.getRequests(ACKNOWLEDGE_ROUTE)).toEqual([]);
+  });
+});
