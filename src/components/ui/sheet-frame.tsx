@@ -66,6 +66,8 @@ export function SheetFrame({ isOpen, onClose, isFullHeight = false, children }: 
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      // Over-drag adds padding below the content, into which focusing a field can scroll the sheet.
+      overDragResistanceFactor={0}
       animationConfigs={ANIMATION_CONFIG}
       topInset={insets.top + 12}
       enableDynamicSizing={!isFullHeight}
