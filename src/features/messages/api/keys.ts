@@ -7,7 +7,6 @@ export const messageKeys = {
   all: ['/messages'],
   lists: ['/messages', 'list'],
   list: (params: ListParams) => ['/messages', 'list', params],
-  firstPages: ['/messages', 'firstPage'],
   firstPage: (params: ListParams) => ['/messages', 'firstPage', params],
   details: ['/messages', 'record', 'detail'],
   detail: (id: string) => ['/messages', 'record', 'detail', id],
