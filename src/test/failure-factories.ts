@@ -22,8 +22,10 @@ export function buildFailureList(...overridesList: Partial<MessageFailure>[]): F
     body: 'Timesheets are due',
     occurrenceAt: buildDelivery().occurrenceAt,
     deliveryCount: 1,
+    unconfirmedCount: 0,
     firstRecipient: buildFailedDelivery(),
     ...overrides,
   }));
-  return { deliveryCount: items.length, messageCount: items.length, items };
+  const unconfirmedCount = items.reduce((sum, item) => sum + item.unconfirmedCount, 0);
+  return { deliveryCount: items.length, unconfirmedCount, messageCount: items.length, items };
 }

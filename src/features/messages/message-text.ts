@@ -53,8 +53,15 @@ export function formatProgress(occurrence: OccurrenceSummary): string {
   return `${deliveryCount - occurrence.queuedCount} of ${deliveryCount}`;
 }
 
-export function formatFailureTitle(deliveryCount: number): string {
-  return `${formatCount(deliveryCount, 'text')} didn’t arrive`;
+export function formatFailureTitle({
+  deliveryCount,
+  unconfirmedCount,
+}: Pick<MessageFailure, 'deliveryCount' | 'unconfirmedCount'>): string {
+  if (unconfirmedCount === deliveryCount) {
+    return `${formatCount(deliveryCount, 'text')} may not have arrived`;
+  }
+  const title = `${formatCount(deliveryCount - unconfirmedCount, 'text')} didn’t arrive`;
+  return unconfirmedCount > 0 ? `${title}, ${unconfirmedCount} not confirmed` : title;
 }
 
 /** Counts texts, not people: a repeat can fail several times for one recipient. */

@@ -19,7 +19,7 @@ export function FailureNotice({
     <Banner
       tone="danger"
       icon="alert-circle-outline"
-      title={formatFailureTitle(failure.deliveryCount)}
+      title={formatFailureTitle(failure)}
       description={
         failure.deliveryCount === 1
           ? `${day}, ${formatFailureRecipient(failure, profile)}`

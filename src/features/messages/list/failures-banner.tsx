@@ -25,11 +25,11 @@ export function FailuresBanner({ failures }: { failures: FailureList }) {
     <Banner
       tone="danger"
       icon="alert-circle-outline"
-      title={formatFailureTitle(failures.deliveryCount)}
+      title={formatFailureTitle(failures)}
       description={
         isSingleMessage
           ? `${truncateText(failure.taskTitle ?? formatPreview(failure))}, ${formatFailureRecipient(failure, profile)}`
-          : `See who missed ${formatCount(failures.messageCount, 'message')}`
+          : `In ${formatCount(failures.messageCount, 'message')}`
       }
       onPress={() =>
         router.navigate(isSingleMessage ? `/messages/${failure.messageId}` : '/failures')

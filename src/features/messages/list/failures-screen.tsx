@@ -31,7 +31,7 @@ export function FailuresScreen() {
 
   return (
     <Screen>
-      <StackHeader title="Texts that didn’t arrive" />
+      <StackHeader title="Delivery problems" />
       <List
         data={failures}
         keyExtractor={(failure) => failure.messageId}

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import type { Message, MessageFilter } from '@/lib/api/types';
+import type { FailureList, Message, MessageFilter } from '@/lib/api/types';
 import { buildErrorReply, createApiStub } from '@/test/api-stub';
 import {
   buildDelivery,
@@ -161,6 +161,22 @@ describe('without rows', () => {
 });
 
 describe('failed deliveries banner', () => {
+  async function renderWithFailures(failures: FailureList) {
+    const api = createApiStub();
+    api.on('GET /failures', failures);
+    await renderWithProviders(<HomeScreen />, { api });
+  }
+
+  it.each([
+    ['2 texts didn’t arrive', buildFailureList({}, {})],
+    ['1 text may not have arrived', buildFailureList({ unconfirmedCount: 1 })],
+    ['1 text didn’t arrive, 1 not confirmed', buildFailureList({}, { unconfirmedCount: 1 })],
+  ])('reads "%s"', async (expectedTitle, failures) => {
+    await renderWithFailures(failures);
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
   it.each([
     [
       'the message when one has failures',
@@ -169,9 +185,7 @@ describe('failed deliveries banner', () => {
     ],
     ['the list when several have failures', buildFailureList({}, {}), '/failures'],
   ])('opens %s', async (_description, failures, expectedPath) => {
-    const api = createApiStub();
-    api.on('GET /failures', failures);
-    await renderWithProviders(<HomeScreen />, { api });
+    await renderWithFailures(failures);
 
     fireEvent.press(await screen.findByRole('button', { name: /didn’t arrive/ }));
 
