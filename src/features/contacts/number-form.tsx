@@ -34,15 +34,22 @@ export function useNumberForm({ initialName = '', initialNumber = '', onAdd }: N
   });
 }
 
-export function NumberFields({ form }: { form: ReturnType<typeof useNumberForm> }) {
+type NumberFieldsProps = {
+  form: ReturnType<typeof useNumberForm>;
+  /** `inline` fields share one heading, so their labels become placeholders. */
+  variant: 'sheet' | 'inline';
+};
+
+export function NumberFields({ form, variant }: NumberFieldsProps) {
+  const getLabelProps = (label: string) =>
+    variant === 'inline' ? { label, placeholder: label, isLabelHidden: true } : { label };
+
   return (
     <View className="gap-3">
       <form.Field name="name">
         {(field) => (
           <TextField
-            isLabelHidden
-            label="Name (optional)"
-            placeholder="Name (optional)"
+            {...getLabelProps('Name (optional)')}
             autoCapitalize="words"
             autoCorrect={false}
             maxLength={MAX_NAME_LENGTH}
@@ -54,9 +61,8 @@ export function NumberFields({ form }: { form: ReturnType<typeof useNumberForm> 
       <form.Field name="phone">
         {(field) => (
           <PhoneField
-            isLabelHidden
-            label="Phone number"
-            placeholder="Phone number"
+            {...getLabelProps('Phone number')}
+            autoFocus={variant === 'sheet'}
             value={field.state.value}
             error={field.state.meta.errors[0]?.message}
             onChange={field.handleChange}

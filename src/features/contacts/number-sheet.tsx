@@ -35,7 +35,7 @@ function NumberSheetForm(options: NumberFormOptions) {
 
   return (
     <>
-      <NumberFields form={form} />
+      <NumberFields variant="sheet" form={form} />
       <Button label="Add number" className="mt-2" onPress={() => void form.handleSubmit()} />
     </>
   );

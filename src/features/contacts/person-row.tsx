@@ -46,7 +46,7 @@ export function PersonRowLayout({
     <View className="min-h-[62px] flex-row items-center gap-3 py-2.5">
       <Avatar name={name} tone={tone} />
       <View className="flex-1">
-        <Text variant="rowTitle" color={tone} numberOfLines={1} className="text-left">
+        <Text variant="rowTitle" color={tone} numberOfLines={2} className="text-left">
           {title}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>

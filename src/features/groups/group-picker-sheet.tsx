@@ -63,6 +63,7 @@ export function GroupPickerSheet({ isOpen, onClose, onSelect }: GroupPickerSheet
       {groups.length === 0 ? (
         <GroupsPlaceholder
           query={groupsQuery}
+          className="py-4"
           onCreate={() => {
             onClose();
             router.navigate('/groups/new');

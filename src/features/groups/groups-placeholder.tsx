@@ -3,10 +3,14 @@ import { getErrorMessage } from '@/lib/api/errors';
 import type { QueryState } from '@/lib/api/query-state';
 import type { Group } from '@/lib/api/types';
 
-type GroupsPlaceholderProps = { query: QueryState<Group[]>; onCreate: () => void };
+type GroupsPlaceholderProps = {
+  query: QueryState<Group[]>;
+  onCreate: () => void;
+  className?: string;
+};
 
 /** Explains why there are no groups to list. */
-export function GroupsPlaceholder({ query, onCreate }: GroupsPlaceholderProps) {
+export function GroupsPlaceholder({ query, onCreate, className }: GroupsPlaceholderProps) {
   if (query.error) {
     return (
       <ErrorState
@@ -25,6 +29,7 @@ export function GroupsPlaceholder({ query, onCreate }: GroupsPlaceholderProps) {
       title="No groups yet"
       description="Gather people from your contacts once, then remind them all together."
       action={{ label: 'New group', icon: 'add', onPress: onCreate }}
+      className={className}
     />
   );
 }

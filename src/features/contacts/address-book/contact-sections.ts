@@ -1,3 +1,5 @@
+import { compareStrings } from '@/features/sync/record-matching';
+
 import type { ContactEntry } from './contact-entries';
 
 export type ContactSection = { title: string; entries: ContactEntry[] };
@@ -22,7 +24,7 @@ export function addToSections(
 
   const changedSections = Array.from(changedEntriesByTitle, ([title, sectionEntries]) => ({
     title,
-    entries: sectionEntries.sort((left, right) => compareText(left.sortKey, right.sortKey)),
+    entries: sectionEntries.sort((left, right) => compareStrings(left.sortKey, right.sortKey)),
   }));
   return sections
     .filter((section) => !changedEntriesByTitle.has(section.title))
@@ -37,11 +39,6 @@ function getSectionTitle(entry: ContactEntry): string {
 function compareSections(left: ContactSection, right: ContactSection): number {
   return (
     Number(left.title === OTHER_TITLE) - Number(right.title === OTHER_TITLE) ||
-    compareText(left.title, right.title)
+    compareStrings(left.title, right.title)
   );
-}
-
-/** Compares code units, because Intl.Collator is slow on Hermes and the text is already normalized. */
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
 }

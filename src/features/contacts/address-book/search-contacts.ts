@@ -10,6 +10,10 @@ export type ContactListItem = string | ContactEntry;
 /** Also matches the first keystrokes of a number, before any digit that identifies it. */
 const BLANK_QUERY_PATTERN = /^[\s+(]*0{0,2}$/;
 
+export function isEntry(item: ContactListItem | undefined): item is ContactEntry {
+  return typeof item === 'object';
+}
+
 export function isNumberQuery(query: string): boolean {
   return parseDigits(query) !== '' && !/\p{L}/u.test(query);
 }

@@ -2,21 +2,19 @@ import { EmptyState, ErrorState, SkeletonCard } from '@/components/ui';
 import { PHONE_ERROR_MESSAGES } from '@/lib/phone-numbers';
 import type { PhoneNumberResult } from '@rules/phone-number';
 
+import type { ContactSearch } from './use-contact-search';
 import type { AddressBook } from '../address-book/use-address-book';
 
 type ContactListPlaceholderProps = {
   addressBook: AddressBook;
-  query: string;
-  /** Set when `query` is a number rather than a name. */
-  typedPhone: PhoneNumberResult | undefined;
+  search: ContactSearch;
   onEnterNumber: () => void;
 };
 
 /** Explains why the list has no rows. */
 export function ContactListPlaceholder({
   addressBook,
-  query,
-  typedPhone,
+  search: { query, typedPhone },
   onEnterNumber,
 }: ContactListPlaceholderProps) {
   const action = {

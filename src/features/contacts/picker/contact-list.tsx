@@ -1,27 +1,21 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { Banner, CardSegment, List, SectionHeader, TextButton } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
-import { normalizePhoneNumber } from '@rules/phone-number';
 
-import type { ContactEntry } from '../address-book/contact-entries';
-import {
-  type ContactListItem,
-  isNumberQuery,
-  searchContacts,
-} from '../address-book/search-contacts';
+import { type ContactListItem, isEntry } from '../address-book/search-contacts';
 import type { AddressBook } from '../address-book/use-address-book';
 import type { Person } from '../person';
 import { ContactListPlaceholder } from './contact-list-placeholder';
 import { ContactRow } from './contact-row';
 import { TypedNumberRow } from './typed-number-row';
+import type { ContactSearch } from './use-contact-search';
 import { useNumberFixes } from './use-number-fixes';
 import type { Selection } from './use-selection';
 
 type ContactListProps = {
   addressBook: AddressBook;
-  query: string;
+  search: ContactSearch;
   selection: Selection;
   onAddTypedPerson: (person: Person) => void;
   onEnterNumber: () => void;
@@ -29,21 +23,14 @@ type ContactListProps = {
 
 export function ContactList({
   addressBook,
-  query,
+  search,
   selection,
   onAddTypedPerson,
   onEnterNumber,
 }: ContactListProps) {
-  const { region } = useProfile();
   const listRef = useRef<FlashListRef<ContactListItem>>(null);
   const { fixSheet, openFixSheet, applyFix } = useNumberFixes(selection.addPerson);
-  const items = useMemo(
-    () => searchContacts(addressBook.sections, query, region),
-    [addressBook.sections, query, region],
-  );
-  const typedPhone = isNumberQuery(query) ? normalizePhoneNumber(query, region) : undefined;
-  const isNewNumber =
-    typedPhone?.isValid && !items.some((item) => getItemKey(item) === typedPhone.phoneE164);
+  const { query, items, typedPerson } = search;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -54,7 +41,7 @@ export function ContactList({
       <List
         ref={listRef}
         data={items}
-        keyExtractor={getItemKey}
+        keyExtractor={(item) => (isEntry(item) ? item.key : item)}
         getItemType={(item) => typeof item}
         isLoadingMore={addressBook.status === 'loading' && items.length > 0}
         renderItem={({ item, index }) =>
@@ -88,17 +75,14 @@ export function ContactList({
                 className="mt-1 mb-2"
               />
             )}
-            {isNewNumber && (
-              <TypedNumberRow phoneE164={typedPhone.phoneE164} onAdd={onAddTypedPerson} />
-            )}
+            {typedPerson && <TypedNumberRow person={typedPerson} onAdd={onAddTypedPerson} />}
           </>
         }
         ListEmptyComponent={
-          isNewNumber ? null : (
+          typedPerson ? null : (
             <ContactListPlaceholder
               addressBook={addressBook}
-              query={query}
-              typedPhone={typedPhone}
+              search={search}
               onEnterNumber={onEnterNumber}
             />
           )
@@ -107,12 +91,4 @@ export function ContactList({
       {fixSheet}
     </>
   );
-}
-
-function getItemKey(item: ContactListItem): string {
-  return isEntry(item) ? item.key : item;
-}
-
-function isEntry(item: ContactListItem | undefined): item is ContactEntry {
-  return typeof item === 'object';
 }

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import type { ContactsPermission } from '@/lib/contacts-service';
 import { buildDeviceContact, createFakeContactsService } from '@/test/fake-contacts-service';
+import { pressButton } from '@/test/press-button';
 import { renderContactPicker } from '@/test/render-contact-picker';
 
 jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
@@ -15,10 +16,6 @@ const PENDING_PROMISE = new Promise<never>(() => undefined);
 
 function createService(permission: ContactsPermission) {
   return createFakeContactsService({ permission, contacts: [AMARA] });
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 function returnToForeground() {

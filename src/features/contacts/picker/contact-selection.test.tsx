@@ -2,6 +2,7 @@ import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/rea
 import { router } from 'expo-router';
 
 import { buildDeviceContact, createFakeContactsService } from '@/test/fake-contacts-service';
+import { pressButton } from '@/test/press-button';
 import { renderContactPicker } from '@/test/render-contact-picker';
 
 import type { Person } from '../person';
@@ -33,10 +34,6 @@ async function openPicker(selected: Person[] = []) {
 
 function typeQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search a name or type a number'), query);
-}
-
-function pressButton(name: string | RegExp) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 function toggleContact(name: RegExp) {
@@ -104,15 +101,18 @@ it('replaces a person who is deselected in the list', async () => {
   await expect(result).resolves.toEqual([DANIEL]);
 });
 
-it('adds a number that is typed into the search field', async () => {
-  const { result } = await openPicker();
+it.each(['Add (212) 555-0100', 'Add this number'])(
+  'adds a number from the search field with "%s"',
+  async (buttonName) => {
+    const { result } = await openPicker();
 
-  typeQuery('212 555 0100');
-  await pressButton('Add (212) 555-0100');
-  await pressButton('Add 1 person');
+    typeQuery('212 555 0100');
+    await pressButton(buttonName);
+    await pressButton('Add 1 person');
 
-  await expect(result).resolves.toEqual([{ name: '', phoneE164: '+12125550100' }]);
-});
+    await expect(result).resolves.toEqual([{ name: '', phoneE164: '+12125550100' }]);
+  },
+);
 
 it('offers only the contact when a typed number belongs to one', async () => {
   await openPicker();

@@ -12,7 +12,6 @@ import {
   useDiscardGuard,
 } from '@/components/ui';
 
-import { isNumberQuery } from '../address-book/search-contacts';
 import type { AddressBook } from '../address-book/use-address-book';
 import { NumberSheet } from '../number-sheet';
 import type { Person } from '../person';
@@ -20,12 +19,14 @@ import type { PickerRequest } from '../pick-contacts';
 import { ContactList } from './contact-list';
 import { formatConfirmLabel, PICKER_TITLE, SELECTION_LIMIT_MESSAGE } from './picker-text';
 import { SelectionStrip } from './selection-strip';
+import { useContactSearch } from './use-contact-search';
 import { useSelection } from './use-selection';
 
 type ContactSelectorProps = { request: PickerRequest; addressBook: AddressBook };
 
 export function ContactSelector({ request, addressBook }: ContactSelectorProps) {
-  const [query, setQuery] = useState('');
+  const search = useContactSearch(addressBook.sections);
+  const { query, setQuery, typedPhone, typedPerson } = search;
   const [isNumberSheetOpen, setIsNumberSheetOpen] = useState(false);
   const selection = useSelection(request.selected);
   const isChanged = selection.added.length > 0 || selection.removed.length > 0;
@@ -53,12 +54,18 @@ export function ContactSelector({ request, addressBook }: ContactSelectorProps) 
         }
       />
       <View className="px-5 pt-1">
-        <SearchField label="Search a name or type a number" value={query} onChangeText={setQuery} />
+        <SearchField
+          label="Search a name or type a number"
+          placeholder="Type a name or number"
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={() => typedPerson && addTypedPerson(typedPerson)}
+        />
       </View>
       <SelectionStrip people={selection.people} onRemove={selection.removePerson} />
       <ContactList
         addressBook={addressBook}
-        query={query}
+        search={search}
         selection={selection}
         onAddTypedPerson={addTypedPerson}
         onEnterNumber={openNumberSheet}
@@ -69,16 +76,20 @@ export function ContactSelector({ request, addressBook }: ContactSelectorProps) 
             {SELECTION_LIMIT_MESSAGE}
           </Text>
         )}
-        <Button
-          label={formatConfirmLabel(selection.added.length, selection.removed.length)}
-          variant={isChanged ? 'primary' : 'secondary'}
-          onPress={confirmSelection}
-        />
+        {typedPerson ? (
+          <Button label="Add this number" onPress={() => addTypedPerson(typedPerson)} />
+        ) : (
+          <Button
+            label={formatConfirmLabel(selection.added.length, selection.removed.length)}
+            variant={isChanged ? 'primary' : 'secondary'}
+            onPress={confirmSelection}
+          />
+        )}
       </ScreenFooter>
       <NumberSheet
         isOpen={isNumberSheetOpen}
-        initialName={isNumberQuery(query) ? '' : query}
-        initialNumber={isNumberQuery(query) ? query : ''}
+        initialName={typedPhone ? '' : query}
+        initialNumber={typedPhone ? query : ''}
         onAdd={addTypedPerson}
         onClose={() => setIsNumberSheetOpen(false)}
       />

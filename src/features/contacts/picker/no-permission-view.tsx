@@ -1,11 +1,13 @@
 import { useSelector } from '@tanstack/react-form';
+import { useEffect, useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import {
   Button,
   EmptyState,
   FormScreen,
   SectionHeader,
-  showErrorToast,
+  showWarningToast,
   StackHeader,
   useDiscardGuard,
 } from '@/components/ui';
@@ -23,13 +25,22 @@ type NoPermissionViewProps = { request: PickerRequest; addressBook: AddressBook 
 export function NoPermissionView({ request, addressBook }: NoPermissionViewProps) {
   const form = useNumberForm({ onAdd: addPerson });
   const isDirty = useSelector(form.store, (state) => !state.isDefaultValue);
+  const isValid = useSelector(form.store, (state) => state.isValid);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { discardSheet, closeForm } = useDiscardGuard(isDirty);
   const isDenied = addressBook.permission === 'denied';
+
+  // On a small phone the number field and its error are below the explanation, out of view.
+  useEffect(() => {
+    if (!isValid) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [isValid]);
 
   function addPerson(person: Person) {
     const people = mergeByPhoneNumber([...request.selected, person]);
     if (people.length > MAX_RECIPIENT_COUNT) {
-      showErrorToast(SELECTION_LIMIT_MESSAGE);
+      showWarningToast(SELECTION_LIMIT_MESSAGE);
       return;
     }
     request.resolve(people);
@@ -38,6 +49,7 @@ export function NoPermissionView({ request, addressBook }: NoPermissionViewProps
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={<StackHeader isModal title={PICKER_TITLE} />}
       footer={<Button label="Add number" onPress={() => void form.handleSubmit()} />}
     >
@@ -54,7 +66,7 @@ export function NoPermissionView({ request, addressBook }: NoPermissionViewProps
         className="pt-8 pb-5"
       />
       <SectionHeader title="Or enter a number" />
-      <NumberFields form={form} />
+      <NumberFields variant="inline" form={form} />
       {discardSheet}
     </FormScreen>
   );

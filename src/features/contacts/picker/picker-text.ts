@@ -46,7 +46,10 @@ export function describeEntry(
     ? [formatPhoneLabel(label), subtitleNumber]
     : [subtitleNumber, PHONE_ERROR_REASONS[phone.error]];
 
-  return { title: name || number, subtitle: subtitleParts.filter(Boolean).join(' · ') };
+  return {
+    title: name || number,
+    subtitle: subtitleParts.filter(Boolean).join(' · ') || 'No name',
+  };
 }
 
 export function formatConfirmLabel(addedCount: number, removedCount: number): string {

@@ -13,7 +13,7 @@ export function SelectionStrip({ people, onRemove }: SelectionStripProps) {
   const { region } = useProfile();
 
   return (
-    <View className="min-h-[52px] justify-center pt-2">
+    <View className="min-h-14 justify-center pt-2 pb-1">
       <FlatList
         horizontal
         data={[...people].reverse()}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { showErrorToast } from '@/components/ui';
+import { showWarningToast } from '@/components/ui';
 import { MAX_RECIPIENT_COUNT } from '@rules/limits';
 import { mergeByPhoneNumber } from '@rules/phone-number';
 
@@ -20,7 +20,7 @@ export function useSelection(initialPeople: Person[]) {
 
   function addPerson(person: Person) {
     if (isFull && !isSelected(person.phoneE164)) {
-      showErrorToast(SELECTION_LIMIT_MESSAGE);
+      showWarningToast(SELECTION_LIMIT_MESSAGE);
     } else {
       setPeople((currentPeople) => mergeByPhoneNumber([...currentPeople, person]));
     }

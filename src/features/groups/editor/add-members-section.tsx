@@ -7,7 +7,7 @@ import {
   FieldErrorText,
   ListRow,
   SectionHeader,
-  showErrorToast,
+  showWarningToast,
   Text,
 } from '@/components/ui';
 import { NumberSheet } from '@/features/contacts/number-sheet';
@@ -37,7 +37,7 @@ export function AddMembersSection({ members, error, onChange }: AddMembersSectio
   function addMember(person: Person) {
     const mergedMembers = mergeByPhoneNumber([...members, person]);
     if (mergedMembers.length === members.length) {
-      showErrorToast('That number is already in this group.');
+      showWarningToast('That number is already in this group.');
     }
     onChange(mergedMembers);
   }

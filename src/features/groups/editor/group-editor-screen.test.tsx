@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { pickContacts } from '@/features/contacts/pick-contacts';
 import { buildErrorReply, createApiStub } from '@/test/api-stub';
 import { buildGroup, buildMember, buildPage } from '@/test/factories';
+import { pressButton } from '@/test/press-button';
 import { renderWithProviders } from '@/test/render';
 
 import { EditGroupScreen, NewGroupScreen } from './group-editor-screen';
@@ -38,10 +39,6 @@ function renderExistingGroup({ members = [AMARA, DANIEL], messageCount = 0 } = {
   api.on(UPDATE_MESSAGES_ROUTE, { updatedCount: messageCount, skipped: [] });
   jest.mocked(useLocalSearchParams).mockReturnValue({ id: group.id });
   return renderWithProviders(<EditGroupScreen />, { api });
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function fillField(label: string, text: string) {
@@ -89,6 +86,15 @@ describe('an existing group', () => {
     await waitUntilClosed();
 
     expect(api.getRequests('PATCH /groups/:id')[0]?.body.members).toEqual([AMARA]);
+  });
+
+  it('lists an unsaved member first, then the others by name', async () => {
+    jest.mocked(pickContacts).mockResolvedValue([DANIEL, AMARA, LENA]);
+    await renderExistingGroup({ members: [DANIEL, AMARA] });
+
+    await pressButton('Add from contacts');
+
+    expect(screen.root).toHaveTextContent(/Lena Vogel.*Amara Obi.*Daniel Kim/);
   });
 
   it('merges a typed number into the member who has it', async () => {

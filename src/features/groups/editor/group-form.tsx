@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -10,7 +10,6 @@ import {
   ScreenFooter,
   StackHeader,
   TextField,
-  useDiscardGuard,
 } from '@/components/ui';
 import { excludePeople, type Person } from '@/features/contacts/person';
 import { PersonRow } from '@/features/contacts/person-row';
@@ -22,6 +21,7 @@ import { MAX_NAME_LENGTH } from '@rules/limits';
 
 import { AddMembersSection } from './add-members-section';
 import { DeleteGroupButton } from './delete-group-button';
+import { sortMembers } from './sort-members';
 import { UpdateMessagesSheet } from './update-messages-sheet';
 import { useGroupForm } from './use-group-form';
 
@@ -29,6 +29,8 @@ export function GroupForm({ group }: { group?: Local<Group> }) {
   const listRef = useRef<FlashListRef<Person>>(null);
   const form = useGroupForm(group);
   const { name, members } = form.values;
+  const savedMembers = group?.members;
+  const sortedMembers = useMemo(() => sortMembers(members, savedMembers), [members, savedMembers]);
   const setMembers = (people: Person[]) => form.updateValues({ members: people });
 
   // Both fields show their errors above the list of members.
@@ -45,7 +47,7 @@ export function GroupForm({ group }: { group?: Local<Group> }) {
       />
       <List
         ref={listRef}
-        data={members}
+        data={sortedMembers}
         keyExtractor={(member) => member.phoneE164}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === members.length - 1}>
@@ -54,7 +56,7 @@ export function GroupForm({ group }: { group?: Local<Group> }) {
         )}
         ListHeaderComponent={
           <View className="pt-1 pb-3">
-            <OfflineBanner className="mb-4" />
+            {!group?.pendingChange && <OfflineBanner className="mb-4" />}
             <SyncStatus change={group?.pendingChange} variant="form" className="mb-4" />
             <TextField
               label="Group name"

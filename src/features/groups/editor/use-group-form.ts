@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { showErrorToast, showSuccessToast, useDiscardGuard } from '@/components/ui';
+import { showWarningToast, showSuccessToast, useDiscardGuard } from '@/components/ui';
 import { diffPeople, type Person } from '@/features/contacts/person';
 import type { Group } from '@/lib/api/types';
 import { useDraftForm } from '@/lib/use-draft-form';
@@ -60,7 +60,8 @@ export function useGroupForm(group: Group | undefined) {
     if (added.length === 0 && removed.length === 0) {
       finishSave('Group saved');
     } else if (status === 'queued') {
-      finishSave('Saved offline. Scheduled messages keep their recipients.');
+      showWarningToast('Saved offline. Scheduled messages keep their recipients.');
+      closeForm();
     } else {
       await offerMemberChange({ groupId: id, added, removed });
     }
@@ -75,7 +76,7 @@ export function useGroupForm(group: Group | undefined) {
         finishSave('Group saved');
       }
     } catch {
-      showErrorToast(
+      showWarningToast(
         'Group saved, but we couldn’t check its scheduled messages. They keep their recipients.',
       );
       closeForm();

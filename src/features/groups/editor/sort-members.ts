@@ -1,0 +1,20 @@
+import { normalizeContactName } from '@/features/contacts/address-book/normalize-contact-name';
+import type { Person } from '@/features/contacts/person';
+import { compareStrings } from '@/features/sync/record-matching';
+
+/** Orders by name, with unsaved members first so that an addition to a long list is visible. */
+export function sortMembers(members: Person[], savedMembers: Person[] = []): Person[] {
+  const savedPhones = new Set(savedMembers.map((member) => member.phoneE164));
+
+  return members
+    .map((member) => ({
+      member,
+      isSaved: savedPhones.has(member.phoneE164),
+      sortKey: normalizeContactName(member.name),
+    }))
+    .sort(
+      (left, right) =>
+        Number(left.isSaved) - Number(right.isSaved) || compareStrings(left.sortKey, right.sortKey),
+    )
+    .map(({ member }) => member);
+}
