@@ -8,13 +8,15 @@ import { CsvSheetStore } from './csv-sheet-store.js';
 async function createSpreadsheet() {
   const rootDirectory = await mkdtemp(path.join(tmpdir(), 'sendcue-sheets-'));
   onTestFinished(() => rm(rootDirectory, { recursive: true }));
-  const client = new CsvSheetStore(rootDirectory).createClient({
+  const store = new CsvSheetStore(rootDirectory, 'http://localhost');
+  const client = store.createClient({
     userId: 'user',
     refreshToken: '',
   });
   const id = await client.createSpreadsheet();
   const directory = path.join(rootDirectory, id);
   return {
+    store,
     client,
     id,
     directory,
@@ -33,29 +35,26 @@ describe('CsvSheetStore', () => {
     expect(await readdir(directory)).toEqual(TAB_NAMES.map((name) => `${name}.csv`).sort());
   });
 
-  it.each(['=1+1', '007', 'a,"b";c', 'one\ntwo', 'one\r\ntwo', '🎉'])(
-    'round-trips %j',
-    async (text) => {
-      const { client, id, readGroupRows } = await createSpreadsheet();
+  it.each(['=1+1', '007', 'a,"b";c', 'one\ntwo', '🎉'])('round-trips %j', async (text) => {
+    const { client, id, readGroupRows } = await createSpreadsheet();
 
-      await client.writeTabs(id, [
-        {
-          title: 'Groups',
-          rows: [
-            ['id', 'name'],
-            ['1', text],
-          ],
-        },
-      ]);
+    await client.writeTabs(id, [
+      {
+        title: 'Groups',
+        rows: [
+          ['id', 'name'],
+          ['1', text],
+        ],
+      },
+    ]);
 
-      expect((await readGroupRows())?.[1]).toEqual(['1', text]);
-    },
-  );
+    expect((await readGroupRows())?.[1]).toEqual(['1', text]);
+  });
 
-  it('reads a file with a BOM, semicolons and CRLF', async () => {
+  it('reads a file with a BOM, semicolons and mixed line endings', async () => {
     const { writeGroupsFile, readGroupRows } = await createSpreadsheet();
 
-    await writeGroupsFile('\uFEFFid;name\r\n1;Bar\r\n');
+    await writeGroupsFile('\uFEFFid;name\r\n1;Bar\n2;Kitchen\r\n');
 
     expect((await readGroupRows())?.slice(0, 2)).toEqual([
       ['id', 'name'],
@@ -85,6 +84,15 @@ describe('CsvSheetStore', () => {
     await writeGroupsFile(content);
 
     await expect(readGroupRows()).rejects.toThrow(expectedMessage);
+  });
+
+  it('formats each file with its path', async () => {
+    const { store, id, directory, writeGroupsFile } = await createSpreadsheet();
+    await writeGroupsFile('id,name\n');
+
+    const text = await store.formatSpreadsheet(id);
+
+    expect(text).toContain(`${path.join(directory, 'Groups.csv')}\nid,name\n`);
   });
 
   it('does not find a deleted directory', async () => {

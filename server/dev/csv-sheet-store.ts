@@ -3,7 +3,6 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import Papa from 'papaparse';
 import { addMissingTabs, applyCellWrites } from '../src/backup/sheet/sheet-content.js';
 import { findTab, isTitleOfDataTab } from '../src/backup/sheet/sheet-format.js';
@@ -19,7 +18,10 @@ const EXTENSION = '.csv';
 
 /** Stores each spreadsheet as `<rootDirectory>/<spreadsheetId>/<Tab>.csv`. */
 export class CsvSheetStore implements SheetStore {
-  constructor(private readonly rootDirectory: string) {}
+  constructor(
+    private readonly rootDirectory: string,
+    private readonly serverUrl: string,
+  ) {}
 
   createClient({ userId }: SheetAccount): SheetClient {
     // The id depends on the user alone, so a recreated account finds its sheet, as it does in Drive.
@@ -49,7 +51,22 @@ export class CsvSheetStore implements SheetStore {
   }
 
   getSpreadsheetUrl(spreadsheetId: string): string {
-    return pathToFileURL(path.join(this.rootDirectory, spreadsheetId)).href;
+    return `${this.serverUrl}/dev/sheets/${spreadsheetId}`;
+  }
+
+  /** Returns the path and the content of each file as plain text. */
+  async formatSpreadsheet(spreadsheetId: string): Promise<string> {
+    const directory = path.resolve(this.rootDirectory, spreadsheetId);
+    if (!existsSync(directory)) throw new ApiError('not_found', 'The spreadsheet does not exist');
+
+    const sections = [
+      'Edit these files in a spreadsheet program, then choose Restore in the app.\n',
+    ];
+    for (const { title } of await listTabs(directory)) {
+      const filePath = path.join(directory, title + EXTENSION);
+      sections.push(`${filePath}\n${await readFile(filePath, 'utf8')}`);
+    }
+    return sections.join('\n');
   }
 }
 
@@ -70,7 +87,9 @@ async function readTab(directory: string, title: string): Promise<SheetTab> {
   if (!isUtf8(content)) {
     throw new ApiError('validation_failed', `${fileName} must be saved as UTF-8`);
   }
-  const { data, errors } = Papa.parse<string[]>(content.toString().replace(/[\r\n]+$/, ''));
+  // Papa Parse expects one kind of line ending, and a final one skews its choice of delimiter.
+  const text = content.toString().replace(/\r\n?/g, '\n').replace(/\n+$/, '');
+  const { data, errors } = Papa.parse<string[]>(text);
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     const rowNumber = (quoteError.row ?? 0) + 1;

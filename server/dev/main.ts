@@ -6,6 +6,7 @@ import { DevClock } from './dev-clock.js';
 import { readDevConfig } from './dev-config.js';
 import { ensureDatabaseOrExit } from './dev-database.js';
 import { DevGoogleAuthClient } from './dev-google-auth-client.js';
+import { DevSheetsModule } from './dev-sheets.module.js';
 import { DevSmsSender } from './dev-sms-sender.js';
 import { DevModule } from './dev.module.js';
 import { seedDemoAccount } from './seed.js';
@@ -16,15 +17,16 @@ await migrateDatabase(config.databaseUrl);
 
 const clock = new DevClock();
 const smsSender = new DevSmsSender(clock);
+const sheetStore = new CsvSheetStore('dev/sheets', `http://${config.host}:${config.port}`);
 const app = await createApp({
   config,
   ports: {
     clock,
     googleAuthClient: new DevGoogleAuthClient(),
-    sheetStore: new CsvSheetStore('dev/sheets'),
+    sheetStore,
     smsSender,
   },
-  entryModules: [DevModule.register(clock, smsSender)],
+  entryModules: [DevModule.register(clock, smsSender), DevSheetsModule.register(sheetStore)],
   logger: new ConsoleLogger({ logLevels: ['warn', 'error', 'fatal'] }),
 });
 

@@ -44,7 +44,9 @@ async function buildTab<Name extends TabName, Item>(
 
 function formatMessageCells(message: MessageRecord, timeZone: string): Cells<'Messages'> {
   const instant = Temporal.Instant.fromEpochMilliseconds(getDisplayedSendAt(message).getTime());
-  return { ...message, sendAt: instant.toString({ timeZone }) };
+  // A repeat that is sending at this moment would otherwise be restored as cancelled.
+  const state = message.nextRunAt ? 'scheduled' : message.state;
+  return { ...message, sendAt: instant.toString({ timeZone }), state };
 }
 
 function formatRecipientRows(message: MessageRecord): Cells<'Recipients'>[] {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { ApiError } from '../common/errors/api-error.js';
@@ -16,7 +17,12 @@ import { BackupRunsService } from './runs/backup-runs.service.js';
 import { SheetAccessService } from './sheet/sheet-access.service.js';
 import { applyCellWrites, computeSheetHash, countDataRows } from './sheet/sheet-content.js';
 import { SPREADSHEET_NAME } from './sheet/sheet-format.js';
-import { type SheetClient, SheetStore, type SheetTab } from './sheet/sheet-store.js';
+import {
+  type CellWrite,
+  type SheetClient,
+  SheetStore,
+  type SheetTab,
+} from './sheet/sheet-store.js';
 
 export const MAX_RESTORE_ROW_COUNT = 100_000;
 
@@ -51,7 +57,7 @@ export class RestoreService {
       // The ids are written first. If the transaction then fails, the next restore adds the same
       // records under those ids; in the opposite order, a failure would duplicate them.
       await context.assertLease();
-      if (cellWrites.length > 0) await sheetClient.writeCells(spreadsheetId, cellWrites);
+      if (cellWrites.length > 0) await writeIds(sheetClient, spreadsheetId, tabs, cellWrites);
 
       const { addCount, updateCount, unchangedCount, changes, rejections } = report;
       // A rejected row is an unrestored edit, so the next backup must still ask before overwriting.
@@ -113,4 +119,16 @@ async function readSpreadsheet(
     throw new ApiError('too_many_rows', message);
   }
   return { spreadsheetId, tabs };
+}
+
+/** Cells are addressed by position, so a row inserted during planning would get another's id. */
+async function writeIds(
+  sheetClient: SheetClient,
+  spreadsheetId: string,
+  plannedTabs: SheetTab[],
+  cellWrites: CellWrite[],
+): Promise<void> {
+  const currentTabs = await sheetClient.readDataTabs(spreadsheetId);
+  if (!isDeepStrictEqual(currentTabs, plannedTabs)) throw createStalePreviewError();
+  await sheetClient.writeCells(spreadsheetId, cellWrites);
 }

@@ -36,6 +36,19 @@ describe('POST /backup', () => {
     ]);
   });
 
+  it('writes a repeat that is sending as scheduled', async () => {
+    const message = buildMessageRecord({
+      repeat: 'daily',
+      state: 'sending',
+      nextRunAt: new Date('2027-03-05T14:00Z'),
+    });
+    const account = await createBackupAccount({ messages: [message] });
+
+    await account.backUp();
+
+    expect(account.readRows('Messages')).toMatchObject([{ state: 'scheduled' }]);
+  });
+
   it('writes each member with the id and name of its group', async () => {
     const member = buildPersonRecord();
     const group = buildGroupRecord({ members: [member] });

@@ -1,5 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { MAX_RESTORE_ROW_COUNT } from '../../src/backup/restore.service.js';
+import { DATA_TAB_NAMES } from '../../src/backup/sheet/sheet-format.js';
 import { buildMessageRecord, buildTemplateRecord } from '../factories/account-records.js';
 import { buildTab } from '../factories/sheet.js';
 import { createBackedUpAccount, createBackupAccount } from '../support/backup-account.js';
@@ -146,6 +148,40 @@ describe('POST /restore/confirm', () => {
     await runSchedulerFor(account.app, DAY_MS);
 
     expect(account.app.smsSender.sentMessages).toHaveLength(1);
+  });
+
+  it('runs as many statements for 500 rows as for 5', async () => {
+    const query = vi.spyOn(pg.Client.prototype, 'query');
+    onTestFinished(() => query.mockRestore());
+    const countStatements = async (rowsPerTab: number) => {
+      const { app, user, restoreSheet } = await createBackupAccount();
+      const cells = {
+        name: 'Name',
+        title: 'Title',
+        body: 'Text',
+        sendAt: '2027-03-04 09:00',
+        phone: '+14155550132',
+      };
+      const rows = Array.from({ length: rowsPerTab }, (_, id) => ({
+        ...cells,
+        id,
+        messageId: id,
+        groupId: id,
+      }));
+      app.sheetStore.setSpreadsheet(
+        user.id,
+        DATA_TAB_NAMES.map((name) => buildTab(name, rows)),
+      );
+      query.mockClear();
+      await restoreSheet();
+      return query.mock.calls.length;
+    };
+
+    const expectedCount = await countStatements(1);
+    const statementCount = await countStatements(100);
+
+    expect(expectedCount).toBeGreaterThan(0);
+    expect(statementCount).toBe(expectedCount);
   });
 
   it('stops a message whose state cell cancels it', async () => {

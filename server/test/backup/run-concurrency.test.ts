@@ -66,6 +66,21 @@ describe('a confirmation is stale', () => {
     expect(response.body).toMatchObject(STALE_PREVIEW);
   });
 
+  it('when a row is inserted during planning', async () => {
+    const account = await createBackedUpAccount();
+    account.appendRow('Groups', { name: 'Bar' });
+    const { planHash } = await account.previewRestore();
+    account.app.sheetStore.interceptNextCall('readDataTabs', (performCall) => {
+      const tabs = performCall();
+      for (const tab of account.getTabs()) tab.rows.unshift([]);
+      return tabs;
+    });
+
+    const response = await account.confirmRestore(planHash);
+
+    expect(response.body).toMatchObject(STALE_PREVIEW);
+  });
+
   it('after it was applied', async () => {
     const account = await createBackedUpAccount();
     account.appendRow('Groups', { name: 'Bar' });

@@ -37,7 +37,10 @@ export function buildFormatRequests(sheetId: number, tab: TabContent): sheets_v4
     {
       updateSheetProperties: {
         properties: { sheetId, title: tab.title, gridProperties },
-        fields: 'title,gridProperties(rowCount,columnCount,frozenRowCount,frozenColumnCount)',
+        fields: [
+          'title',
+          ...Object.keys(gridProperties).map((key) => `gridProperties.${key}`),
+        ].join(),
       },
     },
     {

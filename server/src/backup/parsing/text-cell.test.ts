@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { templateTitleSchema } from '../../templates/templates.dto.js';
-import { parseTextCell } from './text-cell.js';
+import { parseKeyCell, parseTextCell } from './text-cell.js';
+
+describe('parseKeyCell', () => {
+  it.each([1, '1', ' 1 ', '1.0'])('reads %j as the key 1', (cell) => {
+    expect(parseKeyCell(cell)).toBe('1');
+  });
+});
 
 describe('parseTextCell', () => {
   it.each([

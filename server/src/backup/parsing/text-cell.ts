@@ -29,6 +29,11 @@ export function normalizeCellText(cell: CellValue | undefined): string {
     .toLowerCase();
 }
 
+/** Reads an id or a reference to one. A number format may display the key `1` as `1.0`. */
+export function parseKeyCell(cell: CellValue | undefined): string {
+  return normalizeCellText(cell).replace(/^(\d+)\.0+$/, '$1');
+}
+
 export function isBlankCell(cell: CellValue | undefined): boolean {
   return cell === undefined || (typeof cell === 'string' && /^[\s\p{Cf}]*$/u.test(cell));
 }

@@ -1,5 +1,5 @@
 import type { Table, TableRow } from '../parsing/table.js';
-import { normalizeCellText } from '../parsing/text-cell.js';
+import { parseKeyCell } from '../parsing/text-cell.js';
 import type { ColumnName } from '../sheet/sheet-format.js';
 import type { CellWrite } from '../sheet/sheet-store.js';
 import { getParentColumn } from './parents.js';
@@ -31,7 +31,7 @@ export function buildParentWrites(peopleTable: Table, plan: ParentPlan<unknown>)
   const column = getParentColumn(peopleTable);
   const idsByKey = indexAssignedIds(plan.parentRows);
   return plan.personRows.flatMap(({ row, outcome }) => {
-    const key = normalizeCellText(row.cells[column]);
+    const key = parseKeyCell(row.cells[column]);
     const addedParentId = outcome.value?.storedId ? undefined : outcome.value?.record.parent.id;
     return buildCellWrite(peopleTable, row, column, key === '' ? addedParentId : idsByKey.get(key));
   });

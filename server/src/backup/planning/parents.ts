@@ -1,6 +1,6 @@
 import type { CellError, RowResult } from '../parsing/rejection.js';
 import type { Table, TableRow } from '../parsing/table.js';
-import { normalizeCellText } from '../parsing/text-cell.js';
+import { parseKeyCell } from '../parsing/text-cell.js';
 import type { PlannedRow } from './planned-row.js';
 
 /** A recipient or a member. Only a recipient has `sourceGroupId`. */
@@ -59,7 +59,7 @@ export function findParentById(
   cells: TableRow['cells'],
   column: ParentColumn,
 ): RowResult<Parent> {
-  const key = normalizeCellText(cells[column]);
+  const key = parseKeyCell(cells[column]);
   const parent = parents.get(key);
   if (parent) return { value: parent };
   return { error: { code: key === '' ? 'required' : 'unknown_parent', column } };

@@ -32,7 +32,7 @@ export async function planGroups(
     storedPeople: members,
   }));
   const { personRows, peopleByParentId } = await planPeople(
-    tables.Members,
+    { table: tables.Members, parentTable: tables.Groups },
     parents,
     createGroupLookup(parents, storedById),
     context,

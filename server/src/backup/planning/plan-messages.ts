@@ -23,7 +23,7 @@ export async function planMessages(
     errorCode: message.state === 'scheduled' ? undefined : 'message_not_editable',
   }));
   const { personRows, peopleByParentId } = await planPeople(
-    tables.Recipients,
+    { table: tables.Recipients, parentTable: tables.Messages },
     parents,
     (cells) => findParentById(parents, cells, 'messageId'),
     context,

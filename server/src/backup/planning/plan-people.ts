@@ -2,7 +2,7 @@ import { personNameSchema } from '../../people/people.dto.js';
 import { createCachedPhoneParser, type PhoneParser } from '../parsing/phone-cell.js';
 import { type CellResult, combineCellResults, type RowResult } from '../parsing/rejection.js';
 import { isUuid, type Table, type TableRow } from '../parsing/table.js';
-import { normalizeCellText, parseTextCell } from '../parsing/text-cell.js';
+import { parseKeyCell, parseTextCell } from '../parsing/text-cell.js';
 import type { CellValue } from '../sheet/sheet-format.js';
 import { mergePeople, type PersonChange } from './merge-people.js';
 import { getParentColumn, type Parent, type Person } from './parents.js';
@@ -24,7 +24,7 @@ export interface ParentPlan<Entity> {
 }
 
 export async function planPeople(
-  table: Table,
+  { table, parentTable }: Record<'table' | 'parentTable', Table>,
   parents: ReadonlyMap<string, Parent>,
   findParent: (cells: TableRow['cells']) => RowResult<Parent>,
   context: PlanContext,
@@ -33,11 +33,14 @@ export async function planPeople(
   for (const parent of parents.values()) {
     for (const person of parent.storedPeople) storedById.set(person.id, { parent, person });
   }
-  const claimedIds = new Set(table.rows.map(({ cells }) => normalizeCellText(cells.id)));
+  const claimedIds = new Set(table.rows.map(({ cells }) => parseKeyCell(cells.id)));
   const parsePhone = createCachedPhoneParser(context.region);
 
   const plannedRows = await planRows<PersonChange>(table, context, ({ id, cells }) => {
     const { value: parent, error: parentError } = findParent(cells);
+    if (parentError?.code === 'unknown_parent' && parentTable.error) {
+      return { error: { ...parentError, code: 'parent_rejected' } };
+    }
     if (parentError) return { error: parentError };
     const stored = storedById.get(id);
     if (stored && stored.parent !== parent) {
@@ -82,7 +85,7 @@ function parseSourceGroupCell(
   storedId: string | null,
 ): CellResult<string | null> {
   if (cell === undefined) return { value: storedId };
-  const key = normalizeCellText(cell);
+  const key = parseKeyCell(cell);
   if (key === '') return { value: null };
   return isUuid(key) ? { value: key } : { error: { code: 'invalid_source_group' } };
 }

@@ -1,7 +1,7 @@
 import type { CountryCode } from 'libphonenumber-js/max';
 import type { RowResult } from '../parsing/rejection.js';
 import { isUuid, type Table, type TableRow } from '../parsing/table.js';
-import { isFormulaError, normalizeCellText } from '../parsing/text-cell.js';
+import { isFormulaError, parseKeyCell } from '../parsing/text-cell.js';
 import type { FieldChange, RestoreChange } from '../restore.dto.js';
 import type { ColumnName } from '../sheet/sheet-format.js';
 import { mapInSlices } from '../time-slices.js';
@@ -51,7 +51,7 @@ export function planRows<Entity>(
 ): Promise<PlannedRow<Entity>[]> {
   const rowNumbersByKey = new Map<string, number>();
   return mapInSlices(table.rows, ({ rowNumber, cells }): PlannedRow<Entity> => {
-    const key = normalizeCellText(cells.id);
+    const key = parseKeyCell(cells.id);
     const row = { rowNumber, cells, key, id: isUuid(key) ? key : context.createId() };
     if (isFormulaError(cells.id)) {
       return { row, outcome: { error: { code: 'formula_error', column: 'id' } } };

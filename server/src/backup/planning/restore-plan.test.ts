@@ -108,6 +108,17 @@ describe('report', () => {
     });
   });
 
+  it('reports a parent in a rejected tab as rejected, not as unknown', async () => {
+    const tabs = [
+      buildTab('Groups', [{ id: 1 }], ['id']),
+      buildTab('Members', [{ groupId: 1, phone: '+14155550132' }]),
+    ];
+
+    const { report } = await planSheet(tabs);
+
+    expect(report.rejections[1]).toMatchObject({ tab: 'Members', code: 'parent_rejected' });
+  });
+
   it('truncates a long value between characters', async () => {
     const { report } = await planSheet([
       buildTab('Templates', [{ ...NEW_ROW, title: '😀'.repeat(99) }]),

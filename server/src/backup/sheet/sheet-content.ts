@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
+import { getCellText } from '../parsing/text-cell.js';
 import { mapInSlices } from '../time-slices.js';
 import { type CellValue, findTab, TAB_COLUMNS, TAB_NAMES, type TabName } from './sheet-format.js';
 import type { CellWrite, SheetTab, TabContent } from './sheet-store.js';
 
-/** Returns a digest that ignores the order of tabs and rows, empty rows and trailing empty cells. */
+/** Returns a digest that ignores the order of tabs and rows, empty rows and outer whitespace. */
 export async function computeSheetHash(tabs: readonly SheetTab[]): Promise<string> {
   const tabDigests: string[] = [];
   for (const tab of tabs) {
@@ -70,5 +71,5 @@ function hasContent(row: readonly CellValue[]): boolean {
 
 function serializeRow(row: readonly CellValue[]): string {
   const cellCount = row.findLastIndex((cell) => cell !== '') + 1;
-  return JSON.stringify(row.slice(0, cellCount).map(String));
+  return JSON.stringify(row.slice(0, cellCount).map(getCellText));
 }
