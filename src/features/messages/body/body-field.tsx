@@ -4,6 +4,7 @@ import { twMerge } from 'tailwind-variants';
 
 import { Card, Divider, Field, TextButton, TextInput } from '@/components/ui';
 
+import { FieldToolbar } from '../components/field-toolbar';
 import { insertText } from './body-text';
 import { PlaceholderMenu } from './placeholder-menu';
 import type { RenderContext } from './sms-size';
@@ -15,7 +16,7 @@ type BodyFieldProps = {
   onChange: (body: string) => void;
   renderContext: RenderContext;
   error?: string;
-  /** TextButtons for a toolbar. With a toolbar, the placeholder menu starts collapsed. */
+  /** FieldToolbarButtons. With them, the placeholder menu starts collapsed. */
   renderActions?: (insertAtCursor: (text: string) => void) => ReactNode;
 };
 
@@ -72,18 +73,15 @@ export function BodyField({
         />
         <SmsSizeSummary body={value} renderContext={renderContext} onChangeBody={onChange} />
         {renderActions && (
-          <>
-            <Divider className="-mx-3.5" />
-            <View className="flex-row flex-wrap justify-between gap-x-2">
-              {renderActions(insertAtCursor)}
-              <TextButton
-                label="Name"
-                aria-label={`${isMenuOpen ? 'Hide' : 'Show'} name, task and deadline placeholders`}
-                icon={isMenuOpen ? 'remove' : 'add'}
-                onPress={() => setIsMenuOpen(!isMenuOpen)}
-              />
-            </View>
-          </>
+          <FieldToolbar>
+            {renderActions(insertAtCursor)}
+            <TextButton
+              label="Name"
+              aria-label={`${isMenuOpen ? 'Hide' : 'Show'} name, task and deadline placeholders`}
+              icon={isMenuOpen ? 'remove' : 'add'}
+              onPress={() => setIsMenuOpen(!isMenuOpen)}
+            />
+          </FieldToolbar>
         )}
         {isMenuOpen && (
           <>

@@ -28,8 +28,8 @@ export function SmsSizeSummary({ body, renderContext, onChangeBody }: SmsSizeSum
 
   return (
     <>
-      <View className="flex-row items-center justify-between gap-3 pb-2.5">
-        <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
+      <View className="flex-row flex-wrap justify-between gap-x-3 pb-2.5">
+        <Text variant="caption" color="muted" numberOfLines={1} className="max-w-full">
           {isOnlyToSelf ? 'No signature' : `Signed “${formatSignature(profile.displayName)}”`}
         </Text>
         {size && (

@@ -82,6 +82,17 @@ it('saves a text edit one minute before the unchanged send time', async () => {
   expect(getSentChanges(api)).toEqual([{ body: 'New text' }]);
 });
 
+it('renames a self-task when its text is edited', async () => {
+  const api = await renderEdit(buildMessage({ taskTitle: 'Call the bank', body: 'Call the bank' }));
+  await fillField('Message', 'Call the accountant');
+
+  await pressButton(/^Save for/);
+
+  expect(getSentChanges(api)).toEqual([
+    { taskTitle: 'Call the accountant', body: 'Call the accountant' },
+  ]);
+});
+
 describe('when the message changes during the edit', () => {
   it('says that it started sending and keeps the text', async () => {
     const message = buildMessage();

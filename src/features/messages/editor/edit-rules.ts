@@ -1,6 +1,7 @@
 import type { Local } from '@/features/sync/types';
 import type { Message, MessageInput } from '@/lib/api/types';
 import { getChangedFields } from '@/lib/use-draft-form';
+import { MAX_TASK_TITLE_LENGTH } from '@rules/limits';
 
 import { createEditDraft, getDisplayedSendAt, type MessageDraft } from './message-draft';
 
@@ -31,5 +32,11 @@ export function getMessageChanges(
 ): Partial<MessageInput> {
   // A refused save can stay queued, and reverting one of its fields must replace the queued value.
   const baseline = message.pendingChange ? createEditDraft(message) : initialDraft;
-  return getChangedFields(input, { ...baseline, sendAt: getDisplayedSendAt(message) });
+  const changes = getChangedFields(input, { ...baseline, sendAt: getDisplayedSendAt(message) });
+
+  // A self-task's body is its title, so a new body also replaces a title that was left unchanged.
+  const isTitleTheBody = baseline.taskTitle === baseline.body;
+  return isTitleTheBody && changes.body && changes.body.length <= MAX_TASK_TITLE_LENGTH
+    ? { taskTitle: changes.body, ...changes }
+    : changes;
 }

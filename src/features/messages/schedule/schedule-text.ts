@@ -81,5 +81,7 @@ export function formatSendEstimate(
   const endTime = roundToNearestMinutes(addSeconds(sendAt, (recipientCount - 1) * sendDelaySec), {
     roundingMethod: 'ceil',
   });
-  return `${intervalText} · done by ${formatter.formatTime(endTime)}`;
+  // No-break spaces keep the time in one piece where the line wraps.
+  const endText = `done by ${formatter.formatTime(endTime)}`.replaceAll(' ', '\u00A0');
+  return `${intervalText} · ${endText}`;
 }

@@ -7,9 +7,9 @@ import {
   PickerSheet,
   Sheet,
   SkeletonCard,
-  TextButton,
   Touchable,
 } from '@/components/ui';
+import { FieldToolbarButton } from '@/features/messages/components/field-toolbar';
 import { containsSearchWords } from '@/features/sync/record-matching';
 import { getErrorMessage } from '@/lib/api/errors';
 import { normalizeSearchText } from '@/lib/text';
@@ -26,7 +26,11 @@ export function InsertTemplateButton({ onInsert }: { onInsert: (body: string) =>
 
   return (
     <>
-      <TextButton label={TITLE} icon="document-text-outline" onPress={() => setIsOpen(true)} />
+      <FieldToolbarButton
+        label={TITLE}
+        icon="document-text-outline"
+        onPress={() => setIsOpen(true)}
+      />
       {templates?.length ? (
         <PickerSheet
           isOpen={isOpen}

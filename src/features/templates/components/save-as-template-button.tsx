@@ -1,14 +1,7 @@
 import { useState } from 'react';
 
-import {
-  Button,
-  Field,
-  Sheet,
-  showSuccessToast,
-  Text,
-  TextButton,
-  TextField,
-} from '@/components/ui';
+import { Button, Field, Sheet, showSuccessToast, Text, TextField } from '@/components/ui';
+import { FieldToolbarButton } from '@/features/messages/components/field-toolbar';
 import { useDraftForm } from '@/lib/use-draft-form';
 
 import { useCreateTemplate } from '../api';
@@ -21,7 +14,7 @@ export function SaveAsTemplateButton({ body }: { body: string }) {
 
   return (
     <>
-      <TextButton
+      <FieldToolbarButton
         label="Save as template"
         icon="bookmark-outline"
         isDisabled={body.trim() === ''}

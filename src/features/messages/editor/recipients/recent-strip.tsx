@@ -39,6 +39,7 @@ export function RecentStrip({ recipients, onChange }: RecipientsProps) {
             <Chip
               key={person.phoneE164}
               role="checkbox"
+              className="max-w-48 py-1"
               aria-checked={isAdded}
               aria-label={fullName}
               label={getShortName(person, recents) || fullName}

@@ -2,16 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-variants';
 
-import {
-  Card,
-  Divider,
-  Field,
-  Icon,
-  showSuccessToast,
-  Text,
-  TextButton,
-  Touchable,
-} from '@/components/ui';
+import { Card, Field, Icon, showSuccessToast, Text, Touchable } from '@/components/ui';
 import { NumberSheet } from '@/features/contacts/number-sheet';
 import { pickContacts } from '@/features/contacts/pick-contacts';
 import { GroupPickerSheet } from '@/features/groups/group-picker-sheet';
@@ -19,6 +10,7 @@ import { useProfile } from '@/features/profile/use-profile';
 import type { Group } from '@/lib/api/types';
 import { formatCount } from '@/lib/text';
 
+import { FieldToolbar, FieldToolbarButton } from '../../components/field-toolbar';
 import { RecentStrip } from './recent-strip';
 import { RecipientChips } from './recipient-chips';
 import {
@@ -78,19 +70,18 @@ export function RecipientsField({
               <Icon name="keypad-outline" size={18} color="accent" />
             </Touchable>
           </View>
-          <Divider className="-mx-3.5" />
-          <View className="flex-row flex-wrap justify-between gap-x-2">
-            <TextButton
+          <FieldToolbar>
+            <FieldToolbarButton
               label="Add from contacts"
               icon="person-add-outline"
               onPress={() => void addFromContacts()}
             />
-            <TextButton
+            <FieldToolbarButton
               label="Add group"
               icon="people-outline"
               onPress={() => setOpenSheet('group')}
             />
-            <TextButton
+            <FieldToolbarButton
               label="Myself"
               icon="person-outline"
               isDisabled={hasPhoneNumber(recipients, phoneE164)}
@@ -98,7 +89,7 @@ export function RecipientsField({
                 onChange(addRecipients(recipients, [{ name: displayName, phoneE164 }]))
               }
             />
-          </View>
+          </FieldToolbar>
         </Card>
       </Field>
       <RecentStrip recipients={recipients} onChange={onChange} />
