@@ -47,7 +47,7 @@ export function buildSearchCondition(column: PgColumn, search = ''): SQL | undef
 }
 
 function splitTokens(text: string): string[] {
-  return text.match(/\S+/g) ?? [];
+  return [...new Set(text.match(/\S+/g))];
 }
 
 /** A trigram index can find one or two letters only at the start of a word. */

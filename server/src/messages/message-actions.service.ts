@@ -6,7 +6,6 @@ import { Database, type Transaction } from '../database/database.js';
 import type { MessageRow } from '../database/schema/messages.js';
 import type { UserRow } from '../database/schema/users.js';
 import { runWithUserLock } from '../database/user-lock.js';
-import type { OccurrenceSummary } from '../deliveries/deliveries.dto.js';
 import { DeliveriesService } from '../deliveries/deliveries.service.js';
 import { computeMessageState } from '../deliveries/message-state.js';
 import { MessageQueryService } from './message-query.service.js';

@@ -29,6 +29,8 @@ const FRIDAY = 5;
 export function computeNextRunAt(schedule: Schedule, afterInstant: Date): Date | null {
   const { sendAt, repeat, repeatUntil, timeZone } = schedule;
   if (repeat === 'none') return sendAt > afterInstant ? sendAt : null;
+  // Avoids the time zone conversions for the thousands of new repeats in a restore.
+  if (sendAt > afterInstant && repeat !== 'weekdays' && repeatUntil === null) return sendAt;
 
   const unit = PERIOD_UNITS[repeat];
   const start = toLocalDateTime(sendAt, timeZone);
