@@ -1,3 +1,4 @@
+import type { Client } from 'pg';
 import { describe, expect, it } from 'vitest';
 import type { Executor } from '../src/database/database.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
@@ -43,9 +44,20 @@ describe('Database', () => {
     expect(await selectOne(database)).toBe(1);
   });
 
+  it('discards a connection that stops answering during a transaction', async () => {
+    const databaseUrl = new URL(testDatabaseUrl);
+    databaseUrl.searchParams.set('query_timeout', '100');
+    const { database } = await createTestApp({ config: { databaseUrl: databaseUrl.href } });
+
+    const transaction = database.transaction((executor) => executor.execute('select pg_sleep(60)'));
+
+    await expect(transaction).rejects.toThrow('Failed query');
+    expect(database.pool.totalCount).toBe(0);
+  });
+
   it('replaces a connection that drops at BEGIN', async () => {
     const database = await createSingleConnectionDatabase();
-    database.pool.once('acquire', (client) => void client.end());
+    database.pool.once('acquire', (client: Client) => void client.end());
 
     await expect(database.transaction(selectOne)).rejects.toThrow('Failed query: begin');
 

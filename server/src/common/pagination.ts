@@ -17,12 +17,12 @@ function decodeCursor<Key>(
   cursor: string,
   keySchema: z.ZodType<Key>,
   context: z.RefinementCtx,
-): Key {
+): Key | undefined {
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
     context.addIssue({ code: 'custom', message: 'must be the nextCursor of a previous page' });
-    return z.NEVER;
+    return undefined;
   }
 }
 

@@ -1,9 +1,15 @@
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, NodePgDatabase, NodePgSession } from 'drizzle-orm/node-postgres';
 import { PgDialect, type PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
 import { Config } from '../config/config.js';
 import { CONNECTION_TIMEOUT_MS } from './run-with-connection.js';
+
+/** Bounds how long a connection that went silent can block the scheduler. */
+const QUERY_TIMEOUT_MS = 120_000;
+/** Bounds how long a host that vanished during a transaction keeps its row locks. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 
@@ -32,9 +38,14 @@ export class Database extends NodePgDatabase implements OnApplicationShutdown {
   ): Promise<Result> {
     const client = await this.pool.connect();
     try {
-      return await drizzle({ client }).transaction(callback, config);
-    } finally {
+      const result = await drizzle({ client }).transaction(callback, config);
       client.release();
+      return result;
+    } catch (error) {
+      // After a failed ROLLBACK the transaction may still be open, so the connection is not reused.
+      const shouldDestroyClient = error instanceof DrizzleQueryError;
+      client.release(shouldDestroyClient);
+      throw error;
     }
   }
 
@@ -49,7 +60,8 @@ function createPool(config: Config): Pool {
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // An 'error' event without a listener terminates the process. A dropped connection emits one on
   // its client, and a second one on the pool if the client was idle.

@@ -20,7 +20,10 @@ const POLL_OPTIONS = { timeout: 20_000 };
 async function startAppWithKannel(settingOverrides: Partial<KannelSettings> = {}) {
   const port = await findFreePort();
   const gateway = await KannelGateway.start(port);
-  const smsSender = new KannelSmsSender(Object.assign(gateway.settings, settingOverrides), 30_000);
+  const smsSender = new KannelSmsSender(
+    Object.assign({}, gateway.settings, settingOverrides),
+    30_000,
+  );
   onTestFinished(() => gateway.stop());
   const app = await createTestApp({
     config: { port },

@@ -1,4 +1,4 @@
-import { generateKeyPairSync, type KeyObject, randomUUID, sign } from 'node:crypto';
+import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
 import type { ServerResponse } from 'node:http';
 import type { TokenPayload } from 'google-auth-library';
 import type { GoogleSettings } from '../../src/auth/google/oauth-client.js';
@@ -29,7 +29,7 @@ export interface GoogleOAuthStub {
 /** google-auth-library checks `iat` and `exp` against the system time. */
 export function signIdToken(
   overrides: Partial<TokenPayload> = {},
-  privateKey: KeyObject = keyPair.privateKey,
+  privateKey = keyPair.privateKey,
 ): string {
   const issuedAtSec = Math.floor(Date.now() / 1000);
   const claims: TokenPayload = {
