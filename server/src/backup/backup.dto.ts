@@ -29,7 +29,7 @@ export const contactsBackupRequestSchema = z
   })
   .meta({ id: 'ContactsBackupRequest' });
 
-export const backupRunSchema = z
+const backupRunSchema = z
   .object({
     id: uuidSchema,
     kind: z.enum(backupRunKindEnum.enumValues),

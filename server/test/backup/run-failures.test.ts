@@ -2,7 +2,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { ApiError } from '../../src/common/errors/api-error.js';
 import { MessageWriteRepository } from '../../src/messages/message-write.repository.js';
 import { buildTemplateRecord } from '../factories/account-records.js';
-import { createBackedUpAccount, createBackupAccount } from '../support/backup-account.js';
+import { createBackupAccount } from '../support/backup-account.js';
+import { createTestApp } from '../support/test-app.js';
 
 function failCall(): never {
   throw new ApiError('google_unavailable', 'Google request failed: 503');
@@ -13,8 +14,15 @@ function loseReply(performCall: () => unknown): never {
   return failCall();
 }
 
+/** The app does not log the 5xx responses that these tests provoke. */
+async function createSilentAccount() {
+  const app = await createTestApp({ config: { logLevel: 'silent' } });
+  return createBackupAccount({ app, templates: [buildTemplateRecord()] });
+}
+
 async function createAccountWithNewGroup() {
-  const account = await createBackedUpAccount();
+  const account = await createSilentAccount();
+  await account.backUp();
   account.appendRow('Groups', { id: 1, name: 'Bar' });
   account.appendRow('Members', { groupId: 1, phone: '+14155550132' });
   const { planHash } = await account.previewRestore();
@@ -25,7 +33,7 @@ describe('a failed backup', () => {
   it.each(['findSpreadsheet', 'createSpreadsheet', 'writeTabs'] as const)(
     'is recorded when %s fails',
     async (method) => {
-      const account = await createBackupAccount();
+      const account = await createSilentAccount();
       account.app.sheetStore.interceptNextCall(method, failCall);
 
       await account.api.post('/backup').expect(503);
@@ -37,7 +45,7 @@ describe('a failed backup', () => {
   );
 
   it("can be repeated after Google's reply to the write was lost", async () => {
-    const { app, api } = await createBackupAccount({ templates: [buildTemplateRecord()] });
+    const { app, api } = await createSilentAccount();
     app.sheetStore.interceptNextCall('writeTabs', loseReply);
     await api.post('/backup').expect(503);
 

@@ -9,7 +9,7 @@ import type {
 } from '../../src/backup/sheet/sheet-store.js';
 import { ApiError } from '../../src/common/errors/api-error.js';
 
-export interface FakeSpreadsheet {
+interface FakeSpreadsheet {
   id: string;
   tabs: SheetTab[];
 }

@@ -1,5 +1,4 @@
 import assert from 'node:assert';
-import type { ServerResponse } from 'node:http';
 import { GoogleSheetStore } from '../../src/backup/google/google-sheet-store.js';
 import { startGoogleOAuthStub } from './google-oauth-stub.js';
 import { sendJson, startHttpStub, type StubRequest } from './http-stub.js';
@@ -16,6 +15,8 @@ interface Fault {
   isApplied?: boolean;
 }
 
+type Reply = [statusCode: number, body: object];
+
 export const REFRESH_TOKEN = 'refresh-token';
 
 /** Starts loopback stubs of Google's OAuth, Drive and Sheets APIs, and a real store that uses them. */
@@ -25,11 +26,13 @@ export async function startGoogleSheetsStub({ timeoutMs = 30_000 } = {}) {
 
   const { url, requests } = await startHttpStub((request, response) => {
     const fault = faults.find(({ pathSuffix }) => request.url.pathname.endsWith(pathSuffix));
-    if (!fault) return respond(files, request, response);
-
-    faults.splice(faults.indexOf(fault), 1);
-    if (fault.isApplied) executeRequest(files, request);
-    if (fault.statusCode !== null) sendError(response, fault.statusCode, fault.reason);
+    if (fault) {
+      faults.splice(faults.indexOf(fault), 1);
+      if (fault.isApplied) executeRequest(files, request);
+      if (fault.statusCode) sendJson(response, ...buildErrorReply(fault.statusCode, fault.reason));
+    } else {
+      sendJson(response, ...buildReply(files, request));
+    }
   });
   const oauthStub = await startGoogleOAuthStub();
   const store = new GoogleSheetStore(oauthStub.settings, {
@@ -56,20 +59,16 @@ export async function startGoogleSheetsStub({ timeoutMs = 30_000 } = {}) {
   };
 }
 
-function respond(
-  files: Map<string, StubFile>,
-  request: StubRequest,
-  response: ServerResponse,
-): void {
-  if (!request.headers.authorization?.startsWith('Bearer access-')) return sendError(response, 401);
+function buildReply(files: Map<string, StubFile>, request: StubRequest): Reply {
+  if (!request.headers.authorization?.startsWith('Bearer access-')) return buildErrorReply(401);
   try {
     const body = executeRequest(files, request);
-    return body ? sendJson(response, 200, body) : sendError(response, 404, 'notFound');
+    return body ? [200, body] : buildErrorReply(404, 'notFound');
   } catch (error) {
-    return sendError(response, 400, String(error));
+    return buildErrorReply(400, String(error));
   }
 }
 
-function sendError(response: ServerResponse, code: number, reason = 'backendError'): void {
-  sendJson(response, code, { error: { code, message: reason, errors: [{ reason }] } });
+function buildErrorReply(code: number, reason = 'backendError'): Reply {
+  return [code, { error: { code, message: reason, errors: [{ reason }] } }];
 }

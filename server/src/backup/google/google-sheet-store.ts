@@ -17,7 +17,7 @@ const DEFAULT_REQUEST_OPTIONS: RequestOptions = { timeoutMs: 40_000, retryDelayM
 export class GoogleSheetStore implements SheetStore {
   constructor(
     private readonly settings: GoogleSettings,
-    private readonly requestOptions: RequestOptions = DEFAULT_REQUEST_OPTIONS,
+    private readonly requestOptions = DEFAULT_REQUEST_OPTIONS,
   ) {}
 
   createClient({ refreshToken }: SheetAccount): SheetClient {

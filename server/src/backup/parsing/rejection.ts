@@ -50,7 +50,7 @@ export interface CellError {
   otherRowNumber?: number;
 }
 
-export interface RowError extends CellError {
+interface RowError extends CellError {
   column: ColumnName;
 }
 
