@@ -28,3 +28,15 @@ export async function runSchedulerFor(app: TestApp, durationMs: number): Promise
   }
   app.clock.advanceBy(remainingMs);
 }
+
+/** Unlike `runScheduler`, does not wait for the sends in flight. */
+export function runTicksUntil(
+  app: TestApp,
+  predicate: () => boolean | Promise<boolean>,
+): Promise<void> {
+  return waitUntil(async () => {
+    if (await predicate()) return true;
+    await app.get(SchedulerService).runTick();
+    return false;
+  });
+}
