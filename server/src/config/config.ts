@@ -27,7 +27,7 @@ export abstract class Config {
   abstract readonly isSchedulerEnabled: boolean;
 }
 
-export const positiveIntegerSchema = z.coerce.number().pipe(z.int32().positive());
+const positiveIntegerSchema = z.coerce.number().pipe(z.int32().positive());
 
 function createListSchema(entrySchema: z.ZodType<string, string>) {
   return z

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 type Variables = Record<string, string | undefined>;
 
 /** Returns the process's variables, completed by `.env`. An empty value counts as unset. */
-export function loadVariables(): Variables {
+function loadVariables(): Variables {
   if (existsSync('.env')) {
     process.loadEnvFile('.env');
   }

@@ -14,6 +14,7 @@ import { KannelGateway } from './support/kannel-gateway.js';
 
 const RECIPIENT_PHONE = '+14155550132';
 const SIGNATURE = '\n- Dana Reyes';
+const GSM_SYMBOLS = '@£$¥èéùìòÇØøÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà^{}\\[~]|€%&+';
 const FIVE_MINUTES_MS = 5 * 60_000;
 const POLL_OPTIONS = { timeout: 20_000 };
 
@@ -49,6 +50,7 @@ function listDeliveries(app: TestApp) {
 describe('sending through Kannel', () => {
   it.each([
     { name: 'a GSM text', body: 'Café at 9, bring €5', partCount: 1 },
+    { name: 'every GSM symbol', body: GSM_SYMBOLS.repeat(3), partCount: 2 },
     { name: 'an emoji text', body: 'Don’t forget 😀', partCount: 1 },
     { name: 'a 1,000-character GSM text', body: '0123456789'.repeat(100), partCount: 7 },
     { name: 'a 1,000-character Unicode text', body: 'абвгдежзий'.repeat(100), partCount: 16 },
@@ -60,6 +62,15 @@ describe('sending through Kannel', () => {
     await expect
       .poll(() => gateway.getReceivedTexts(), POLL_OPTIONS)
       .toEqual([{ to: RECIPIENT_PHONE, text: body + SIGNATURE, partCount }]);
+  });
+
+  it('delivers a text of the maximum 32 parts whole', async () => {
+    const { gateway, smsSender } = await startAppWithKannel();
+    const text = '0'.padEnd(32 * 67, 'ж');
+
+    await smsSender.send(RECIPIENT_PHONE, text, crypto.randomUUID());
+
+    await expect.poll(() => gateway.getReceivedTexts(), POLL_OPTIONS).toMatchObject([{ text }]);
   });
 
   it('marks the delivery delivered when the receipt arrives', async () => {

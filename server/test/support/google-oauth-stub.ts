@@ -17,7 +17,7 @@ interface AuthCodeTokens {
   scope: string;
 }
 
-export interface GoogleOAuthStub {
+interface GoogleOAuthStub {
   /** Points every endpoint of an OAuth client at this stub. */
   settings: GoogleSettings;
   /** Refreshing one of these answers `invalid_grant`. Any other gives `access-<refreshToken>`. */

@@ -18,7 +18,7 @@ export interface HttpStub {
   close: () => void;
 }
 
-export type StubHandler = (request: StubRequest, response: ServerResponse) => void;
+type StubHandler = (request: StubRequest, response: ServerResponse) => void;
 
 /** Starts an HTTP server on a free loopback port, and closes it when the test ends. */
 export async function startHttpStub(handleRequest: StubHandler): Promise<HttpStub> {

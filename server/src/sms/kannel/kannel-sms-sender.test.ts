@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildKannelSettings } from '../../../test/factories/kannel-settings.js';
 import { type HttpStub, startHttpStub } from '../../../test/support/http-stub.js';
 import { captureLogs } from '../../../test/support/log-capture.js';
+import { signReference } from './callback-signature.js';
 import { KannelSmsSender } from './kannel-sms-sender.js';
 
 /** Answers with each status in turn, and then repeats the last one. */
@@ -13,10 +14,10 @@ function startGatewayStub(firstStatus: number, ...laterStatuses: number[]): Prom
   });
 }
 
-function sendText(stub: HttpStub, timeoutMs = 20_000) {
+function sendText(stub: HttpStub, { body = 'Hello 😀', timeoutMs = 20_000 } = {}) {
   return new KannelSmsSender(buildKannelSettings(stub.url), timeoutMs).send(
     '+14155550132',
-    'Hello 😀',
+    body,
     'reference-1',
   );
 }
@@ -38,6 +39,39 @@ describe('KannelSmsSender', () => {
         },
       },
     ]);
+  });
+
+  it.each([
+    ['Hello\n- Dana', '0'],
+    ['Café €5 {ok}', '0'],
+    ['Don’t', '2'],
+    ['Привет', '2'],
+    ['😀', '2'],
+  ])('sends %j with coding %s', async (body, expectedCoding) => {
+    const stub = await startGatewayStub(202);
+
+    await sendText(stub, { body });
+
+    expect(stub.requests[0]?.headers['x-kannel-coding']).toBe(expectedCoding);
+  });
+
+  it('requests receipts at a signed URL with an unescaped status placeholder', async () => {
+    const stub = await startGatewayStub(202);
+    const signature = signReference('reference-1', buildKannelSettings().callbackSecret);
+
+    await sendText(stub);
+
+    expect(stub.requests[0]?.headers['x-kannel-dlr-url']).toBe(
+      `http://127.0.0.1:3000/kannel/receipts?reference=reference-1&signature=${signature}&status=%d`,
+    );
+  });
+
+  it('refuses a text that Kannel would truncate', async () => {
+    const stub = await startGatewayStub(202);
+
+    const result = await sendText(stub, { body: 'ж'.repeat(32 * 67 + 1) });
+
+    expect(result).toEqual({ status: 'failed', error: 'gateway_rejected' });
   });
 
   it('returns the reference as providerId on 202', async () => {
@@ -85,7 +119,10 @@ describe('KannelSmsSender', () => {
   it('reports a timeout as outcome_unknown', async () => {
     const stub = await startHttpStub(() => undefined);
 
-    expect(await sendText(stub, 100)).toEqual({ status: 'failed', error: 'outcome_unknown' });
+    expect(await sendText(stub, { timeoutMs: 100 })).toEqual({
+      status: 'failed',
+      error: 'outcome_unknown',
+    });
   });
 
   it('logs a failure without the text, the number or the password', async () => {

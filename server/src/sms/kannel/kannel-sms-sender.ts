@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { Logger } from '@nestjs/common';
+import { split } from 'split-sms';
 import type { SmsSender, SmsSendError, SmsSendResult } from '../sms-sender.js';
 import { isConnectError } from './connect-error.js';
 import type { KannelSettings } from './kannel-settings.js';
@@ -8,7 +9,10 @@ import { buildSendHeaders } from './send-headers.js';
 
 const STATUS_ACCEPTED = 202;
 const STATUS_UNAVAILABLE = 503;
-const MAX_RETRY_DURATION_MS = 1000;
+/** `max-messages` in kannel.conf. Kannel truncates a longer text and still accepts it. */
+const MAX_PART_COUNT = 32;
+/** About one second of retries. */
+const MAX_RETRY_COUNT = 18;
 const MIN_RETRY_DELAY_MS = 10;
 const MAX_RETRY_DELAY_MS = 100;
 
@@ -25,7 +29,12 @@ export class KannelSmsSender implements SmsSender {
   ) {}
 
   async send(to: string, body: string, reference: string): Promise<SmsSendResult> {
-    const headers = buildSendHeaders({ to, body, reference }, this.settings);
+    const { characterSet, parts } = split(body, { summary: true });
+    if (parts.length > MAX_PART_COUNT) {
+      this.logger.warn(`The text exceeds ${MAX_PART_COUNT} parts`, { reference });
+      return { status: 'failed', error: 'gateway_rejected' };
+    }
+    const headers = buildSendHeaders({ to, characterSet, reference }, this.settings);
     try {
       const statusCode = await this.postWithRetry(headers, body);
       if (statusCode === STATUS_ACCEPTED) {
@@ -48,8 +57,8 @@ export class KannelSmsSender implements SmsSender {
    */
   private async postWithRetry(headers: Record<string, string>, body: string): Promise<number> {
     const signal = AbortSignal.timeout(this.timeoutMs);
-    const retryDeadlineMs = performance.now() + Math.min(MAX_RETRY_DURATION_MS, this.timeoutMs / 2);
-    for (;;) {
+    const retryDeadlineMs = performance.now() + this.timeoutMs / 2;
+    for (let retryCount = 0; ; retryCount += 1) {
       const response = await fetch(this.settings.sendUrl, {
         method: 'POST',
         headers,
@@ -58,7 +67,9 @@ export class KannelSmsSender implements SmsSender {
       });
       await response.body?.cancel();
       const delayMs = randomInt(MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
-      if (response.status !== STATUS_UNAVAILABLE || performance.now() + delayMs > retryDeadlineMs) {
+      const canRetry =
+        retryCount < MAX_RETRY_COUNT && performance.now() + delayMs < retryDeadlineMs;
+      if (response.status !== STATUS_UNAVAILABLE || !canRetry) {
         return response.status;
       }
       await setTimeout(delayMs);

@@ -1,4 +1,4 @@
-import { split } from 'split-sms';
+import type { CharacterSet } from 'split-sms';
 import { signReference } from './callback-signature.js';
 import type { KannelSettings } from './kannel-settings.js';
 
@@ -10,12 +10,12 @@ const VALIDITY_MINUTES = '360';
 
 interface OutboundSms {
   to: string;
-  body: string;
+  characterSet: CharacterSet;
   reference: string;
 }
 
 export function buildSendHeaders(
-  { to, body, reference }: OutboundSms,
+  { to, characterSet, reference }: OutboundSms,
   settings: KannelSettings,
 ): Record<string, string> {
   return {
@@ -26,7 +26,7 @@ export function buildSendHeaders(
     'X-Kannel-Password': settings.password,
     'X-Kannel-To': to,
     // Kannel defaults to GSM, and replaces each character outside it with "?".
-    'X-Kannel-Coding': CODING_BY_CHARACTER_SET[split(body, { summary: true }).characterSet],
+    'X-Kannel-Coding': CODING_BY_CHARACTER_SET[characterSet],
     'X-Kannel-Validity': VALIDITY_MINUTES,
     'X-Kannel-DLR-Mask': RECEIPT_MASK,
     'X-Kannel-DLR-URL': buildReceiptUrl(reference, settings),

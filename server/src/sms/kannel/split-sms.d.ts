@@ -1,6 +1,8 @@
 declare module 'split-sms' {
+  export type CharacterSet = 'GSM' | 'Unicode';
+
   export function split(
     message: string,
     options: { summary: true },
-  ): { characterSet: 'GSM' | 'Unicode' };
+  ): { characterSet: CharacterSet; parts: unknown[] };
 }
