@@ -68,12 +68,13 @@ export class DueMessagesRepository {
     keys: MessageKey[],
   ): Promise<Map<string, DueRecipient[]>> {
     const { rows } = await transaction.execute<MessageKey & { recipients: DueRecipient[] }>(sql`
-      SELECT user_id AS "userId", message_id AS "messageId",
-        json_agg(json_build_object('name', name, 'phoneE164', phone_e164) ORDER BY position)
-          AS recipients
-      FROM message_recipients
-      WHERE (user_id, message_id) IN ${selectMessageKeys(keys)}
-      GROUP BY user_id, message_id`);
+      SELECT message_key.*, to_json(ARRAY(
+        SELECT json_build_object('name', name, 'phoneE164', phone_e164)
+        FROM message_recipients
+        WHERE user_id = message_key."userId" AND message_id = message_key."messageId"
+        ORDER BY position
+      )) AS recipients
+      FROM ${selectMessageKeys(keys)} AS message_key`);
     return new Map(rows.map((row) => [serializeMessageKey(row), row.recipients]));
   }
 

@@ -53,18 +53,19 @@ export class SendQueueRepository {
   }): Promise<ClaimedDelivery[]> {
     const { currentTime, leaseExpiresAt, limit } = options;
     const quotaDate = currentTime.toISOString().slice(0, 10);
-    const isClaimable = sql`state = 'queued' AND lease_expires_at IS NULL
-      AND due_at BETWEEN ${getSendWindowStart(currentTime)} AND ${currentTime}`;
 
-    // `claimed` repeats `isClaimable`, because a cancel can commit between this statement's
-    // snapshot and its lock on the user.
+    // `claimed` requires each candidate to be unchanged, because another transaction can commit
+    // between this statement's snapshot and its lock on the user.
     const { rows } = await this.database.execute<ClaimedDelivery>(sql`
       WITH candidate AS (
-        SELECT delivery.id
+        SELECT delivery.*
         FROM users
         CROSS JOIN LATERAL (
-          SELECT id FROM deliveries
-          WHERE user_id = users.id AND ${isClaimable}
+          SELECT id, state, due_at FROM deliveries
+          WHERE user_id = users.id
+            AND state = 'queued'
+            AND lease_expires_at IS NULL
+            AND due_at BETWEEN ${getSendWindowStart(currentTime)} AND ${currentTime}
           ORDER BY due_at
           LIMIT 1
         ) AS delivery
@@ -82,7 +83,10 @@ export class SendQueueRepository {
           provider_id = NULL,
           receipt_status = NULL
         FROM candidate
-        WHERE deliveries.id = candidate.id AND ${isClaimable}
+        WHERE deliveries.id = candidate.id
+          AND deliveries.state = candidate.state
+          AND deliveries.due_at = candidate.due_at
+          AND lease_expires_at IS NULL
         RETURNING user_id, phone_e164, text, reference, lease_expires_at
       )
       UPDATE users SET
