@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { Database, type Executor, type Transaction } from '../database/database.js';
 import {
   deliveries,
@@ -39,9 +39,13 @@ export class OccurrencesRepository {
     executor: Executor,
     key: MessageKey,
     { before, limit }: { before: Date | undefined; limit: number },
-  ): Promise<{ occurrenceAt: Date; counts: DeliveryCounts }[]> {
+  ): Promise<{ occurrenceAt: Date; deliveryCount: number; counts: DeliveryCounts }[]> {
     return executor
-      .select({ occurrenceAt: deliveries.occurrenceAt, counts: deliveryCounts })
+      .select({
+        occurrenceAt: deliveries.occurrenceAt,
+        deliveryCount: count(),
+        counts: deliveryCounts,
+      })
       .from(deliveries)
       .where(and(belongsToMessage(key), before && lt(deliveries.occurrenceAt, before)))
       .groupBy(deliveries.occurrenceAt)

@@ -15,6 +15,8 @@ import type { MessageKey } from './message-key.js';
 import { OccurrencesRepository } from './occurrences.repository.js';
 
 const MAX_FAILURE_ITEM_COUNT = 50;
+/** Serializing a larger page would block the event loop long enough to delay texts. */
+const MAX_PAGE_DELIVERY_COUNT = 2000;
 
 /** Reports what happened to a user's deliveries. */
 @Injectable()
@@ -34,7 +36,7 @@ export class OccurrencesService {
           before: query.cursor,
           limit: query.limit + 1,
         });
-        const page = buildPage(rows, query.limit, (row) => row.occurrenceAt);
+        const page = buildPage(rows, computePageSize(rows, query.limit), (row) => row.occurrenceAt);
         const deliveries = await this.repository.findDeliveries(
           transaction,
           key,
@@ -82,4 +84,9 @@ export class OccurrencesService {
       throw new ApiError('not_found', `Message ${key.messageId} does not exist`);
     }
   }
+}
+
+function computePageSize(occurrences: { deliveryCount: number }[], limit: number): number {
+  const largestCount = Math.max(1, ...occurrences.map(({ deliveryCount }) => deliveryCount));
+  return Math.min(limit, Math.ceil(MAX_PAGE_DELIVERY_COUNT / largestCount));
 }

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { LENA, NOOR, TOMAS } from '../factories/people.js';
+import { insertMessageHistories } from '../factories/message-history.js';
+import { buildPeople, LENA, NOOR, TOMAS } from '../factories/people.js';
 import { createSignedInUser } from '../factories/user.js';
 import { runScheduler, runSchedulerFor } from '../support/run-scheduler.js';
-import { SEND_AT } from '../support/test-account.js';
+import { createTestAccount, SEND_AT } from '../support/test-account.js';
 import { createDueMessage, DAY_MS, HOUR_MS, sendReceipt } from './sending-scenario.js';
 
 async function createFailedMessage(overrides?: Parameters<typeof createDueMessage>[0]) {
@@ -48,6 +49,24 @@ describe('GET /messages/:id/occurrences', () => {
       [{ occurrenceAt: '2027-01-17T09:00:00.000Z' }, { occurrenceAt: '2027-01-16T09:00:00.000Z' }],
       [{ occurrenceAt: '2027-01-15T09:00:00.000Z' }],
     ]);
+  });
+
+  it('ends a page at 2,000 deliveries', async () => {
+    const { app, user, listPages } = await createTestAccount();
+    const history = {
+      state: 'scheduled',
+      body: 'Shift',
+      sendAt: new Date('2027-01-03T09:00Z'),
+      repeat: 'daily',
+      recipients: buildPeople(200),
+    } as const;
+    const [messageId = ''] = await app.database.transaction((transaction) =>
+      insertMessageHistories(transaction, user, [history], app.clock.getCurrentTime()),
+    );
+
+    const pages = await listPages(`/messages/${messageId}/occurrences`, { limit: 50 });
+
+    expect(pages.map((page) => page.length)).toEqual([10, 2]);
   });
 
   it('keeps the text that was sent when the message is edited later', async () => {
