@@ -27,7 +27,14 @@ export default defineConfig({
         },
       },
       { test: { ...databaseTestOptions, name: 'kannel', include: ['test/kannel/*.test.ts'] } },
-      { test: { name: 'faults', include: ['test/faults/*.test.ts'], hookTimeout: 900_000 } },
+      {
+        test: {
+          name: 'faults',
+          include: ['test/faults/*.test.ts'],
+          hookTimeout: 900_000,
+          testTimeout: 120_000,
+        },
+      },
     ],
   },
 });

@@ -36,7 +36,7 @@ export async function injectFaults(context: BenchContext) {
   });
 
   const [droppedConnectionCount, ...serverLists] = await Promise.all([
-    dropConnections(context),
+    dropConnections(context, SENDS_PER_CONNECTION_DROP),
     ...Array.from({ length: PROCESS_COUNT }, () => killAndRestartServer(context)),
   ]);
   await waitUntilDrained(database);
@@ -70,10 +70,13 @@ async function killAndRestartServer(context: BenchContext): Promise<ServerProces
 }
 
 /** Terminates the servers' connections to the test's own database, and returns their count. */
-async function dropConnections(context: BenchContext): Promise<number> {
+export async function dropConnections(
+  context: BenchContext,
+  sendsPerDrop: number,
+): Promise<number> {
   let connectionCount = 0;
   for (let dropNumber = 1; dropNumber <= CONNECTION_DROP_COUNT; dropNumber += 1) {
-    await waitForSendCount(context, dropNumber * SENDS_PER_CONNECTION_DROP);
+    await waitForSendCount(context, dropNumber * sendsPerDrop);
     const { rows } = await context.database.execute(sql`
       SELECT pg_terminate_backend(pid) FROM pg_stat_activity
       WHERE datname = current_database() AND application_name = ${SERVER_APPLICATION_NAME}`);
@@ -82,6 +85,6 @@ async function dropConnections(context: BenchContext): Promise<number> {
   return connectionCount;
 }
 
-function waitForSendCount({ sendLog }: BenchContext, sendCount: number): Promise<void> {
+export function waitForSendCount({ sendLog }: BenchContext, sendCount: number): Promise<void> {
   return waitUntil(() => sendLog.countSends() >= sendCount, PROGRESS_TIMEOUT_MS);
 }
