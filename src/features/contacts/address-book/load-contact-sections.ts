@@ -5,7 +5,7 @@ import { type ContactsService, readContactPages } from '@/lib/contacts-service';
 import { buildContactEntries } from './contact-entries';
 import { addToSections, type ContactSection } from './contact-sections';
 
-/** More contacts than fill one screen, and few enough to parse within a frame. */
+/** Enough contacts to fill a screen, and few enough to parse in a few milliseconds. */
 const BATCH_SIZE = 20;
 
 /**

@@ -204,6 +204,34 @@ describe('a group with scheduled messages', () => {
     expect(screen.getByRole('button', { name: 'Update 1 message' })).toBeEnabled();
   });
 
+  it('shows the error of an update that fails after the offer was dismissed', async () => {
+    const { api } = await renderExistingGroup({ messageCount: 1 });
+    api.on(
+      UPDATE_MESSAGES_ROUTE,
+      () =>
+        new Promise((resolve) => setTimeout(resolve, 1000, buildErrorReply(429, 'rate_limited'))),
+    );
+    await saveWithoutDaniel();
+    await pressButton('Update 1 message');
+    await screen.findByRole('button', { name: 'Update 1 message', busy: true });
+
+    await fireEventAsync(screen.getByLabelText(/Also update/), 'accessibilityEscape');
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  });
+
+  it('says that they were not checked when their count cannot be read', async () => {
+    const { api } = await renderExistingGroup();
+    api.on('GET /groups/:id/scheduled-messages', buildErrorReply(429, 'rate_limited'));
+
+    await saveWithoutDaniel();
+    await waitUntilClosed();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('couldn’t check its scheduled messages'),
+    );
+  });
+
   it('makes no offer when only the name changed', async () => {
     await renderExistingGroup({ messageCount: 3 });
 

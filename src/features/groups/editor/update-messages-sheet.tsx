@@ -50,8 +50,11 @@ export function UpdateMessagesSheet({ change, onDone }: UpdateMessagesSheetProps
           if (skipped.length === 0) {
             showSuccessToast(`${formatCount(updatedCount, 'message')} updated`);
             closeSheet();
+          } else {
+            setIsOpen(true);
           }
         },
+        onError: () => setIsOpen(true),
       },
     );
   }
@@ -78,7 +81,8 @@ export function UpdateMessagesSheet({ change, onDone }: UpdateMessagesSheetProps
       isOpen={isOpen}
       title={`Also update ${formatCount(change.messageCount, 'scheduled message')}?`}
       description="The group is saved. Messages already scheduled to it keep their recipients unless you update them."
-      onClose={closeSheet}
+      // A sheet that is dismissed during the update opens again if there is a problem to report.
+      onClose={isPending ? () => setIsOpen(false) : closeSheet}
     >
       <ChangedMembers change={change} />
       {error && <FieldErrorText error={getErrorMessage(error)} />}

@@ -52,6 +52,16 @@ it('keeps the groups listed under the Offline banner', async () => {
   expect(screen.getByText('Drivers')).toBeOnTheScreen();
 });
 
+it('offers a new group while offline with no cached list', async () => {
+  const api = createApiStub();
+  api.setOffline(true);
+
+  await renderWithProviders(<GroupsScreen />, { api });
+  await screen.findByText('Couldn’t load your groups');
+
+  expect(screen.getByRole('button', { name: 'New group' })).toBeOnTheScreen();
+});
+
 it('retries a failed load', async () => {
   const api = createApiStub();
   api.on('GET /groups', buildErrorReply(400, 'malformed_request'));

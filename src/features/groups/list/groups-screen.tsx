@@ -44,7 +44,9 @@ export function GroupsScreen() {
         }
         ListEmptyComponent={<GroupsPlaceholder query={groupsQuery} onCreate={openNewGroup} />}
       />
-      {groups.length > 0 && <FloatingButton label="New group" onPress={openNewGroup} />}
+      {(groups.length > 0 || groupsQuery.error) && (
+        <FloatingButton label="New group" onPress={openNewGroup} />
+      )}
     </Screen>
   );
 }
