@@ -8,8 +8,8 @@ const SECTION_END_OFFSET = 360;
 type FormSection = { ref: RefObject<View | null>; error: string | undefined };
 
 /**
- * Scrolls to the first of `sections` that has an error, each time that `failure` changes. Attach
- * `contentRef` to the view that contains the sections.
+ * Scrolls to the first of `sections` that has an error, on mount and each time that `failure`
+ * changes. Attach `contentRef` to the view that contains the sections.
  */
 export function useScrollToError(failure: object | undefined, sections: FormSection[]) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -27,11 +27,7 @@ export function useScrollToError(failure: object | undefined, sections: FormSect
     });
   });
 
-  useEffect(() => {
-    if (failure) {
-      scrollToFirstError();
-    }
-  }, [failure]);
+  useEffect(() => scrollToFirstError(), [failure]);
 
   return { scrollRef, contentRef };
 }

@@ -6,6 +6,7 @@ import type { User } from '@/lib/api/types';
 
 import { createApiStub, type StubHandler } from './api-stub';
 import { buildMessage, buildTemplate } from './factories';
+import { pressButton } from './press-button';
 import { renderWithProviders } from './render';
 
 // A test imports this module before the screen under test, so that the screen gets these mocks.
@@ -49,10 +50,6 @@ export async function renderEditor(
 
   await renderWithProviders(element, { api, user });
   return api;
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 export async function selectOption(name: string | RegExp) {

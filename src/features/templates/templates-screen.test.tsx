@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { Template } from '@/lib/api/types';
 import type { StubRequest } from '@/test/api-stub';
-import { fillField, pressButton, renderEditor, routerMock } from '@/test/editor-actions';
+import { fillField, renderEditor, routerMock } from '@/test/editor-actions';
 import { buildPage, buildTemplate } from '@/test/factories';
+import { pressButton } from '@/test/press-button';
 
 import { TemplatesScreen } from './templates-screen';
 

@@ -1,7 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, renderEditor } from '@/test/editor-actions';
+import { fillField, renderEditor } from '@/test/editor-actions';
 import { buildPage, buildTemplate } from '@/test/factories';
+import { pressButton } from '@/test/press-button';
 
 import { NewMessageScreen } from '../editor/new-message-screen';
 
@@ -18,7 +19,7 @@ it('names the character that costs an extra segment', async () => {
 
   await fillField('Message', `${'a'.repeat(70)}’`);
 
-  expect(screen.getByText('The character ’ makes this 2 SMS instead of 1.')).toBeVisible();
+  expect(screen.getByText('The curly quote ’ makes this 2 SMS instead of 1.')).toBeVisible();
 });
 
 it('saves the extra segment by replacing a curly quote', async () => {

@@ -1,14 +1,14 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { type TextInput as NativeTextInput, View } from 'react-native';
+import type { TextInput as NativeTextInput } from 'react-native';
 import { twMerge } from 'tailwind-variants';
 
 import { Card, Divider, Field, TextButton, TextInput } from '@/components/ui';
 
-import { FieldToolbar } from '../components/field-toolbar';
 import { insertText } from './body-text';
 import { PlaceholderMenu } from './placeholder-menu';
 import type { RenderContext } from './sms-size';
 import { SmsSizeSummary } from './sms-size-summary';
+import { FieldToolbar } from '../components/field-toolbar';
 
 type BodyFieldProps = {
   label?: string;

@@ -26,7 +26,8 @@ describe('replaceSmartPunctuation', () => {
 
 describe('describeCharacter', () => {
   it.each([
-    ['’', 'The character ’'],
+    ['’', 'The curly quote ’'],
+    ['á', 'The character á'],
     ['\u00A0', 'A special space'],
     ['\u200B', 'A hidden character'],
   ])('describes %j as "%s"', (character, expected) => {

@@ -40,6 +40,9 @@ export function replaceSmartPunctuation(body: string): string {
 
 /** Names `character` as the subject of a sentence, also when it has no visible glyph. */
 export function describeCharacter(character: string): string {
+  if (/[‘’“”]/.test(character)) {
+    return `The curly quote ${character}`;
+  }
   if (/\p{Zs}/u.test(character)) {
     return 'A special space';
   }

@@ -5,7 +5,7 @@ import { useProfile } from '@/features/profile/use-profile';
 import { formatCount } from '@/lib/text';
 import { formatSignature } from '@rules/sms-text';
 
-import { describeCharacter, replaceSmartPunctuation } from './body-text';
+import { bodySchema, describeCharacter, replaceSmartPunctuation } from './body-text';
 import { measureLongestSms, type RenderContext } from './sms-size';
 import { FieldNote } from '../components/field-note';
 
@@ -20,7 +20,9 @@ export function SmsSizeSummary({ body, renderContext, onChangeBody }: SmsSizeSum
   const profile = useProfile();
   const { recipients } = renderContext;
   const isOnlyToSelf = recipients.length === 1 && recipients[0]?.phoneE164 === profile.phoneE164;
-  const size = body.trim() === '' ? null : measureLongestSms(body, renderContext, profile);
+  const size = bodySchema.safeParse(body).success
+    ? measureLongestSms(body, renderContext, profile)
+    : null;
   const overhead = size?.unicodeOverhead;
   const plainBody = replaceSmartPunctuation(body);
   const isReplaceable = (character: string) =>

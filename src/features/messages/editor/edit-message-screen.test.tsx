@@ -2,14 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Message } from '@/lib/api/types';
 import { type ApiStub, buildErrorReply, type StubHandler } from '@/test/api-stub';
-import {
-  fillField,
-  pressButton,
-  renderEditor,
-  routerMock,
-  selectOption,
-} from '@/test/editor-actions';
+import { fillField, renderEditor, routerMock, selectOption } from '@/test/editor-actions';
 import { buildInstant, buildMessage } from '@/test/factories';
+import { pressButton } from '@/test/press-button';
 
 import { EditMessageScreen } from './edit-message-screen';
 

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { SyncStatus } from '@/features/sync/sync-status';
 import { useFirstDefined } from '@/lib/use-first-defined';
 
 import { useMessage } from '../api';
@@ -29,13 +28,7 @@ export function EditMessageScreen() {
       submitLabel={editedMessage ? 'Save' : 'Schedule as new'}
       initialDraft={createEditDraft(initialMessage)}
       editedMessage={editedMessage}
-      banner={
-        message?.state === 'scheduled' ? (
-          <SyncStatus change={message.pendingChange} variant="form" className="mb-1.5" />
-        ) : (
-          <NotEditableBanner message={message} />
-        )
-      }
+      banner={message?.state !== 'scheduled' && <NotEditableBanner message={message} />}
     />
   );
 }

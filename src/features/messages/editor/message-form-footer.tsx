@@ -25,17 +25,15 @@ export function MessageFormFooter({
 }: MessageFormFooterProps) {
   const { sendDelaySec, timeZone } = useProfile();
   const formatter = useDateFormatter();
-  const sendAt = getFirstRunAt(draft, timeZone);
+  const firstRunAt = getFirstRunAt(draft, timeZone);
+  const sendAt = firstRunAt && new Date(firstRunAt) > formatter.currentTime ? firstRunAt : null;
   const recipientCount = draft.recipients.length;
   const estimate = useMemo(
     () => formatSendEstimate({ recipientCount, sendDelaySec, sendAt }, formatter),
     [recipientCount, sendDelaySec, sendAt, formatter],
   );
   const timeText = useMemo(
-    () =>
-      sendAt && new Date(sendAt) > formatter.currentTime
-        ? formatShortDateTime(sendAt, formatter)
-        : null,
+    () => (sendAt ? formatShortDateTime(sendAt, formatter) : null),
     [sendAt, formatter],
   );
 

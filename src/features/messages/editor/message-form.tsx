@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { FormScreen, StackHeader, Text } from '@/components/ui';
+import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
 import { InsertTemplateButton } from '@/features/templates/components/insert-template-button';
 import { SaveAsTemplateButton } from '@/features/templates/components/save-as-template-button';
@@ -67,6 +68,7 @@ export function MessageForm({
       }
     >
       <View ref={contentRef} collapsable={false} className="gap-2.5">
+        <SyncStatus change={editedMessage?.pendingChange} variant="form" />
         <View ref={recipientsRef} collapsable={false}>
           <RecipientsField
             recipients={draft.recipients}
@@ -88,7 +90,7 @@ export function MessageForm({
             )}
           />
           <Text variant="caption" color="muted" className="px-0.5 pt-1.5">
-            Everyone gets their own text. Replies won’t reach you.
+            Each text is separate. Replies won’t reach you.
           </Text>
         </View>
         <View ref={scheduleRef} collapsable={false}>

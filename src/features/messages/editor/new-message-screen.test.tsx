@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildErrorReply } from '@/test/api-stub';
-import {
-  fillValidMessage,
-  pickSendTime,
-  pressButton,
-  renderEditor,
-  routerMock,
-} from '@/test/editor-actions';
+import { buildErrorReply, NETWORK_ERROR_REPLY } from '@/test/api-stub';
+import { fillValidMessage, pickSendTime, renderEditor, routerMock } from '@/test/editor-actions';
 import { buildMessage, buildPage, buildTemplate } from '@/test/factories';
+import { pressButton } from '@/test/press-button';
 
 import { NewMessageScreen } from './new-message-screen';
 
@@ -94,6 +89,17 @@ describe('saving', () => {
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Saved on this phone. It isn’t scheduled until you reconnect.',
+    );
+  });
+
+  it('says that a message is unconfirmed when the reply is lost', async () => {
+    await renderEditor(<NewMessageScreen />, { routes: { 'POST /messages': NETWORK_ERROR_REPLY } });
+    await fillValidMessage();
+
+    await pressButton(/^Schedule for/);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Saved on this phone. We couldn’t confirm it yet and will keep trying.',
     );
   });
 });

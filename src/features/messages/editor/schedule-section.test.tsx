@@ -1,13 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  fillField,
-  pickSendTime,
-  pressButton,
-  renderEditor,
-  selectOption,
-} from '@/test/editor-actions';
+import { fillField, pickSendTime, renderEditor, selectOption } from '@/test/editor-actions';
 import { buildUser } from '@/test/factories';
+import { pressButton } from '@/test/press-button';
 
 import { NewMessageScreen } from './new-message-screen';
 

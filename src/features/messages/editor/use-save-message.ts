@@ -1,5 +1,6 @@
 import { showSuccessToast, showWarningToast } from '@/components/ui';
 import { useDateFormatter } from '@/features/profile/use-profile';
+import { useIsOnline } from '@/features/sync/hooks';
 import type { MessageInput } from '@/lib/api/types';
 
 import { useCreateMessage, useUpdateMessage } from '../api';
@@ -9,8 +10,15 @@ import { formatShortDateTime } from '../schedule/schedule-text';
 /** Saves a message, and tells the user whether the server has it. */
 export function useSaveMessage() {
   const formatter = useDateFormatter();
+  const isOnline = useIsOnline();
   const createMutation = useCreateMessage();
   const updateMutation = useUpdateMessage();
+
+  function showQueuedToast(offlineText: string) {
+    // A write that started online may have reached the server although no reply came back.
+    const text = isOnline ? 'We couldn’t confirm it yet and will keep trying.' : offlineText;
+    showWarningToast(`Saved on this phone. ${text}`);
+  }
 
   async function createMessage(input: MessageInput & Schedule) {
     const { status } = await createMutation.mutateAsync(input);
@@ -18,7 +26,7 @@ export function useSaveMessage() {
       const firstRunAt = getFirstRunAt(input, formatter.timeZone) ?? input.sendAt;
       showSuccessToast(`Scheduled for ${formatShortDateTime(firstRunAt, formatter)}`);
     } else {
-      showWarningToast('Saved on this phone. It isn’t scheduled until you reconnect.');
+      showQueuedToast('It isn’t scheduled until you reconnect.');
     }
   }
 
@@ -27,7 +35,7 @@ export function useSaveMessage() {
     if (status === 'synced') {
       showSuccessToast('Changes saved');
     } else {
-      showWarningToast('Saved on this phone. Your changes don’t apply until you reconnect.');
+      showQueuedToast('Your changes don’t apply until you reconnect.');
     }
   }
 

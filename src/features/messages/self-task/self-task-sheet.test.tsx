@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, renderEditor, selectOption } from '@/test/editor-actions';
+import { fillField, renderEditor, selectOption } from '@/test/editor-actions';
+import { pressButton } from '@/test/press-button';
 
 import { SelfTaskSheet } from './self-task-sheet';
 

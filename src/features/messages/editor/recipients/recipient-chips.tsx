@@ -53,7 +53,7 @@ export function RecipientChips({ recipients, onChange }: RecipientsProps) {
           variant="accent"
           icon="people"
           label={group.name}
-          suffix={`· ${recipientCount}`}
+          suffix={`·\u00A0${recipientCount}`}
           aria-label={`${group.name}, ${formatCount(recipientCount, 'person', 'people')}`}
           trailingIcon="chevron-down"
           onPress={() => openSheet(group)}

@@ -10,7 +10,6 @@ import { useProfile } from '@/features/profile/use-profile';
 import type { Group } from '@/lib/api/types';
 import { formatCount } from '@/lib/text';
 
-import { FieldToolbar, FieldToolbarButton } from '../../components/field-toolbar';
 import { RecentStrip } from './recent-strip';
 import { RecipientChips } from './recipient-chips';
 import {
@@ -19,6 +18,7 @@ import {
   hasPhoneNumber,
   type RecipientsProps,
 } from './recipient-list';
+import { FieldToolbar, FieldToolbarButton } from '../../components/field-toolbar';
 
 export function RecipientsField({
   recipients,
