@@ -16,7 +16,7 @@ const webServers: PlaywrightTestConfig['webServer'] = [
     gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
   },
   {
-    command: `expo export dev --platform web && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+    command: `expo export --platform web dev && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
     env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: APP_URL,
     timeout: BUILD_TIMEOUT_MS,
