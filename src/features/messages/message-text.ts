@@ -57,11 +57,13 @@ export function formatFailureTitle({
   deliveryCount,
   unconfirmedCount,
 }: Pick<MessageFailure, 'deliveryCount' | 'unconfirmedCount'>): string {
-  if (unconfirmedCount === deliveryCount) {
-    return `${formatCount(deliveryCount, 'text')} may not have arrived`;
+  const subject = formatCount(deliveryCount, 'text');
+  if (unconfirmedCount === 0) {
+    return `${subject} didn’t arrive`;
   }
-  const title = `${formatCount(deliveryCount - unconfirmedCount, 'text')} didn’t arrive`;
-  return unconfirmedCount > 0 ? `${title}, ${unconfirmedCount} not confirmed` : title;
+  return unconfirmedCount === deliveryCount
+    ? `${subject} may not have arrived`
+    : `${subject} had a problem`;
 }
 
 /** Counts texts, not people: a repeat can fail several times for one recipient. */

@@ -8,6 +8,7 @@ import type { RestoreChange, RestoreRejection } from '../types';
 import { describeRestoreChange, type FieldDifference } from './change-text';
 import { formatRejectionReason, formatRejectionTitle } from './rejection-text';
 
+const MAX_INLINE_DIFFERENCE_LENGTH = 30;
 const ACTION_ICONS = {
   add: { icon: 'add', tone: 'success' },
   update: { icon: 'create-outline', tone: 'info' },
@@ -51,6 +52,8 @@ export function ChangeRow({ change }: { change: RestoreChange }) {
 }
 
 function DifferenceLine({ label, oldText, newText }: FieldDifference) {
+  const separator = oldText.length + newText.length > MAX_INLINE_DIFFERENCE_LENGTH ? '\n' : ' ';
+
   return (
     <Text
       aria-label={`${label}: was ${oldText}, becomes ${newText}`}
@@ -60,7 +63,8 @@ function DifferenceLine({ label, oldText, newText }: FieldDifference) {
       {label}:{' '}
       <Text variant="caption" color="muted" className="line-through">
         {oldText}
-      </Text>{' '}
+      </Text>
+      {separator}
       <Text variant="caption">{newText}</Text>
     </Text>
   );

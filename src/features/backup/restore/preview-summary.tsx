@@ -13,7 +13,7 @@ export function PreviewSummary({ preview }: { preview: RestorePreview }) {
 
   return (
     <View className="gap-3 pt-1">
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <CountCard count={addCount} label="to add" color="success" />
         <CountCard count={updateCount} label="to update" color="info" />
         <CountCard count={rejections.length} label="rejected" color="danger" />
@@ -42,14 +42,9 @@ function CountCard({ count, label, color }: { count: number; label: string; colo
       accessible
       role="summary"
       aria-label={`${countText} ${label}`}
-      className="flex-1 justify-end py-3 pr-1"
+      className="min-w-[30%] grow py-3 pr-2"
     >
-      <Text
-        variant={count < 1000 ? 'title' : 'heading'}
-        color={count > 0 ? color : 'muted'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text variant="title" color={count > 0 ? color : 'muted'}>
         {countText}
       </Text>
       <Text variant="caption" color="muted">

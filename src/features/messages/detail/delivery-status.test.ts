@@ -33,7 +33,7 @@ it.each<[Partial<Delivery>, string, string]>([
   ],
   [{ state: 'failed', error: 'opted_out', attemptCount: 0 }, 'Failed', 'They replied STOP'],
   [{ state: 'failed', error: 'outcome_unknown' }, 'Not confirmed', 'It may have arrived'],
-  [{ state: 'failed', error: 'cancelled' }, 'Not sent', 'You cancelled before it went out'],
+  [{ state: 'failed', error: 'cancelled' }, 'Not sent', 'You cancelled it'],
 ])('describes %j as %s', (overrides, label, caption) => {
   const status = getDeliveryStatus(buildDelivery({ occurrenceAt, ...overrides }), formatter);
 

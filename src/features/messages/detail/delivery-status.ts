@@ -12,7 +12,7 @@ const FAILURE_REASONS: Record<DeliveryError, string> = {
   send_window_exceeded: 'Over 6 hours late, so we didn’t send it',
   opted_out: 'They replied STOP',
   quota_exceeded: 'You reached your daily limit of texts',
-  cancelled: 'You cancelled before it went out',
+  cancelled: 'You cancelled it',
 };
 
 const FAILED_BADGE: BadgeProps = { label: 'Failed', tone: 'danger', icon: 'alert-circle' };

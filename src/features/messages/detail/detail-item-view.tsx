@@ -109,14 +109,11 @@ function OccurrenceToggle({ occurrence, isExpanded, onPress }: OccurrenceToggleP
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="rowLabel">{day}</Text>
-        <Text
-          variant="caption"
-          color={occurrence.failedCount > 0 ? 'danger' : 'muted'}
-          className="shrink"
-        >
+        <Text variant="caption" color="muted" className="shrink">
           {counts}
         </Text>
       </View>
+      {occurrence.failedCount > 0 && <Icon name="alert-circle" size={18} color="danger" />}
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
     </Touchable>
   );

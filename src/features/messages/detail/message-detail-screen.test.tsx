@@ -66,6 +66,25 @@ describe('content', () => {
     expect(await screen.findByText('Hello\n- Samantha')).toBeOnTheScreen();
   });
 
+  it.each<[string, Partial<Message>, string]>([
+    ['a one-off', { sendAt: '2027-01-08T21:00:00Z' }, 'Sends in 3 hours'],
+    [
+      'a repeat',
+      {
+        repeat: 'daily',
+        repeatUntil: '2027-03-01',
+        nextOccurrences: [1, 2, 3].map((dayCount) => buildInstant(dayCount * DAY_MS)),
+      },
+      'Daily until Mar 1 · then Jan 10 and Jan 11',
+    ],
+    ['a cancelled message', { state: 'cancelled' }, 'Cancelled before anything was sent'],
+    ['a task', { deadline: '2027-01-11' }, 'Due Mon, Jan 11'],
+  ])('says what is next for %s', async (_description, overrides, expectedText) => {
+    await renderWithProviders(<MessageDetailScreen />, { api: createDetailApi(overrides) });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it.each([
     ['a deleted message', buildErrorReply(404, 'not_found')],
     ['a malformed id', buildErrorReply(400, 'validation_failed')],

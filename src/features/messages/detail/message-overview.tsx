@@ -23,7 +23,7 @@ export function MessageOverview({ message, latestOccurrence, onSkip }: MessageOv
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
-        <Text role="heading" variant="heading" className="shrink">
+        <Text role="heading" variant="heading" className="max-w-full shrink">
           {message.taskTitle ?? formatAddressees(message, profile)}
         </Text>
         {!message.pendingChange && <StateBadge state={message.state} />}

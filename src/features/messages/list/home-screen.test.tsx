@@ -170,7 +170,7 @@ describe('failed deliveries banner', () => {
   it.each([
     ['2 texts didn’t arrive', buildFailureList({}, {})],
     ['1 text may not have arrived', buildFailureList({ unconfirmedCount: 1 })],
-    ['1 text didn’t arrive, 1 not confirmed', buildFailureList({}, { unconfirmedCount: 1 })],
+    ['2 texts had a problem', buildFailureList({}, { unconfirmedCount: 1 })],
   ])('reads "%s"', async (expectedTitle, failures) => {
     await renderWithFailures(failures);
 

@@ -25,8 +25,8 @@ export function HomeScreen() {
   const search = useDebouncedValue(searchInput?.trim() ?? '', SEARCH_DEBOUNCE_MS);
   const messagesQuery = useMessages({ filter, search });
 
-  // The empty state of Upcoming has its own New message button.
-  const isUpcomingEmpty = filter === 'upcoming' && messagesQuery.data?.length === 0;
+  // The empty state has its own New message button.
+  const isEmpty = messagesQuery.data?.length === 0;
 
   return (
     <Screen>
@@ -45,7 +45,7 @@ export function HomeScreen() {
         search={search}
         query={messagesQuery}
       />
-      {searchInput === null && !isUpcomingEmpty && (
+      {searchInput === null && !isEmpty && (
         <FloatingButton label="New message" onPress={() => router.navigate('/messages/new')} />
       )}
     </Screen>

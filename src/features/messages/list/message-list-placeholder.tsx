@@ -10,7 +10,6 @@ const EMPTY_STATES: Record<MessageFilter, EmptyStateProps> = {
     icon: 'time-outline',
     title: 'No messages scheduled',
     description: 'Pick who, what and when. We’ll send it even if your phone is off.',
-    action: { label: 'New message', icon: 'add', onPress: () => router.navigate('/messages/new') },
   },
   sent: {
     icon: 'checkmark-done',
@@ -57,5 +56,15 @@ export function MessageListPlaceholder({ filter, search, query }: MessageListPla
       />
     );
   }
-  return <EmptyState className="pt-24" {...EMPTY_STATES[filter]} />;
+  return (
+    <EmptyState
+      {...EMPTY_STATES[filter]}
+      action={{
+        label: 'New message',
+        icon: 'add',
+        onPress: () => router.navigate('/messages/new'),
+      }}
+      className="pt-24"
+    />
+  );
 }
