@@ -32,14 +32,16 @@ export function parsePhoneCell(
 
   const text = FORMATTED_INTEGER_PATTERN.exec(cellText)?.[1]?.replaceAll(',', '') ?? cellText;
   const asTyped = normalizePhoneNumber(text, region);
-  const withPlus = mayHaveLostPlus(text) ? normalizePhoneNumber(`+${text}`, region) : undefined;
+  if (asTyped.isValid && (!mayHaveLostPlus(text) || isUsualSpelling(text, asTyped.phoneE164))) {
+    return { value: asTyped.phoneE164 };
+  }
 
+  const withPlus = mayHaveLostPlus(text) ? normalizePhoneNumber(`+${text}`, region) : undefined;
   if (!withPlus?.isValid) {
     return asTyped.isValid ? { value: asTyped.phoneE164 } : { error: { code: asTyped.error } };
   }
-  if (!asTyped.isValid) return { value: withPlus.phoneE164 };
-  if (asTyped.phoneE164 === withPlus.phoneE164 || hasNationalGrouping(text, asTyped.phoneE164)) {
-    return { value: asTyped.phoneE164 };
+  if (!asTyped.isValid || asTyped.phoneE164 === withPlus.phoneE164) {
+    return { value: withPlus.phoneE164 };
   }
   return { error: { code: 'ambiguous_phone', readings: [asTyped.phoneE164, withPlus.phoneE164] } };
 }
@@ -64,11 +66,15 @@ function mayHaveLostPlus(text: string): boolean {
   return otherGroups.length === 0 || CALLING_CODES.has(firstGroup);
 }
 
-/** `(501) 622-1234` is an ordinary US number, although 501 is also the calling code of Belize. */
-function hasNationalGrouping(text: string, phoneE164: string): boolean {
+/**
+ * Whether `text` has all the digits of `phoneE164`, or starts like its national format.
+ * `(501) 622-1234` is an ordinary US number, although 501 is also the calling code of Belize.
+ */
+function isUsualSpelling(text: string, phoneE164: string): boolean {
   const groups = listDigitGroups(text);
-  const nationalGroups = listDigitGroups(parsePhoneNumberWithError(phoneE164).formatNational());
-  return groups.length > 1 && groups[0] === nationalGroups[0];
+  if (`+${groups.join('')}` === phoneE164) return true;
+  if (groups.length === 1) return false;
+  return groups[0] === listDigitGroups(parsePhoneNumberWithError(phoneE164).formatNational())[0];
 }
 
 function listDigitGroups(text: string): string[] {
