@@ -3,16 +3,18 @@ import type { Href } from 'expo-router';
 import { getErrorMessage, ResponseError } from '@/lib/api/errors';
 import type { ApiError } from '@/lib/api/types';
 
-import { isRemoval } from './queue-rules';
-import type { PendingChange } from './types';
+import { getSendAt, isRemoval } from './queue-rules';
+import type { CachedMessage, PendingChange } from './types';
 
-export type ChangeDescription = {
+type ChangeDescription = {
   title: string;
   description: string;
   /** Opens `href`, or repeats the write when there is none. */
   fix?: { label: string; href?: Href };
   discardLabel?: string;
 };
+
+const MAX_QUOTE_LENGTH = 160;
 
 const REFUSAL_TITLES = {
   create: 'Not saved',
@@ -21,9 +23,9 @@ const REFUSAL_TITLES = {
   delete: 'Not deleted',
 };
 
-export function describeChange(change: PendingChange): ChangeDescription {
+export function describeChange(change: PendingChange, currentTime = new Date()): ChangeDescription {
   if (!change.refusal) {
-    return describePendingChange(change);
+    return describeOverdueChange(change, currentTime) ?? describePendingChange(change);
   }
   return isRemoval(change)
     ? describeRefusedRemoval(change, change.refusal)
@@ -33,6 +35,30 @@ export function describeChange(change: PendingChange): ChangeDescription {
 /** Returns the screen that shows the whole status of `change`. */
 export function getRecordHref({ resource, recordId }: PendingChange): Href {
   return `/${resource}s/${recordId}`;
+}
+
+/** Once the send time has passed, reconnecting can no longer change what happened at that time. */
+function describeOverdueChange(change: PendingChange, currentTime: Date): ChangeDescription | null {
+  const { action, recordId, isAttempted } = change;
+  const hasPassed = (instant: string | null | undefined) =>
+    !!instant && new Date(instant) <= currentTime;
+  const message = getMessageSnapshot(change);
+
+  if (action === 'create' && !isAttempted && hasPassed(getSendAt(change))) {
+    return {
+      title: 'Needs a new time',
+      description: 'Its time passed while you were offline, so it wasn’t sent.',
+      fix: { label: 'Pick a new time', href: `/messages/${recordId}/edit` },
+      discardLabel: 'Discard',
+    };
+  }
+  if (message?.state === 'scheduled' && message.repeat === 'none' && hasPassed(message.nextRunAt)) {
+    return {
+      title: 'May already be sent',
+      description: 'Its time passed before your change synced. Reconnect to see what happened.',
+    };
+  }
+  return null;
 }
 
 function describePendingChange(change: PendingChange): ChangeDescription {
@@ -96,19 +122,43 @@ function describeRefusedInput(change: PendingChange, refusal: ApiError): ChangeD
   }
   switch (refusal.code) {
     case 'message_not_editable':
-      return {
-        ...defaults,
-        description: 'This message went out or was cancelled before your changes synced.',
-        fix: { label: 'Send as new', href: `/messages/new?duplicateOf=${recordId}` },
-      };
+      return { ...defaults, ...describeLateEdit(change) };
     case 'stale_write':
       return {
         ...defaults,
-        description: `${defaults.description} Save yours again to replace it.`,
+        description: `${defaults.description} Save yours again to replace it.${quoteNewerText(change)}`,
       };
     case 'not_found':
       return { ...defaults, description: `${defaults.description} Save it again to keep it.` };
     default:
       return defaults;
   }
+}
+
+function describeLateEdit(change: PendingChange): Partial<ChangeDescription> {
+  const message = getMessageSnapshot(change);
+  // A copy of a repeat that is still running would text its recipients twice each time.
+  if (message?.nextRunAt) {
+    return { description: 'This message was sending. Save your changes again once it finishes.' };
+  }
+  const outcome = message?.state === 'cancelled' ? 'was cancelled' : 'started sending';
+  return {
+    description: `This message ${outcome} before your changes synced.`,
+    fix: { label: 'Send as new', href: `/messages/new?duplicateOf=${change.recordId}` },
+  };
+}
+
+/** The screen shows the user's own version, so this is the only view of the one that won. */
+function quoteNewerText({ snapshot, input }: PendingChange): string {
+  const newerText = snapshot && ('body' in snapshot ? snapshot.body : snapshot.name);
+  const ownText = 'body' in input ? input.body : 'name' in input && input.name;
+  if (!newerText || !ownText || newerText === ownText) {
+    return '';
+  }
+  const quote = Array.from(newerText).slice(0, MAX_QUOTE_LENGTH).join('');
+  return `\nNewer version: “${quote}${quote === newerText ? '' : '…'}”`;
+}
+
+function getMessageSnapshot({ snapshot }: PendingChange): CachedMessage | null {
+  return snapshot && 'state' in snapshot ? snapshot : null;
 }

@@ -78,6 +78,6 @@ function mergeEdit(previous: QueuedMutation, edit: QueuedMutation): QueuedMutati
   return isSendAtKept && !previous.refusal ? { ...merged, updatedAt: previous.updatedAt } : merged;
 }
 
-function getSendAt({ input }: Write): string | undefined {
+export function getSendAt({ input }: Write): string | undefined {
   return 'sendAt' in input ? input.sendAt : undefined;
 }

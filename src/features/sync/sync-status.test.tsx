@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildErrorReply } from '@/test/api-stub';
+import { buildInstant, buildMessage, DAY_MS } from '@/test/factories';
 import { buildMutation } from '@/test/sync/factories';
 import { renderWithQueue } from '@/test/sync/render-with-queue';
 
@@ -38,12 +39,43 @@ it.each([
   expect(screen.getByText(caption)).toBeVisible();
 });
 
-it('says that an edit lost to a newer one', async () => {
+it('asks for a new time while offline once the time of an unsent create has passed', async () => {
+  const create = buildMutation({ input: { sendAt: buildInstant(-DAY_MS) } });
+
+  await renderWithQueue(<QueueStatus />, [create]);
+
+  expect(screen.getByRole('button', { name: 'Pick a new time' })).toBeVisible();
+});
+
+it.each([
+  ['none', 'May already be sent'],
+  ['daily', 'Will still send unless you reconnect'],
+] as const)('labels an overdue cancel with repeat %s as "%s"', async (repeat, expected) => {
+  const snapshot = buildMessage({ repeat, sendAt: buildInstant(-DAY_MS) });
+
+  await renderWithQueue(<QueueStatus />, [buildMutation({ action: 'cancel', snapshot })]);
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+it('says that an edit lost to a newer one, and quotes it', async () => {
+  const snapshot = buildMessage({ body: 'At 3' });
+  const input = { body: 'At 2' };
+
   await renderWithQueue(<QueueStatus />, [
-    buildMutation({ action: 'update', refusal: STALE_WRITE }),
+    buildMutation({ action: 'update', input, snapshot, refusal: STALE_WRITE }),
   ]);
 
-  expect(screen.getByText(/A newer change was made on another device/)).toBeVisible();
+  expect(screen.getByText(/newer change was made on another device.*“At 3”/)).toBeVisible();
+});
+
+it('does not offer to copy a repeat that was sending when its edit arrived', async () => {
+  const snapshot = buildMessage({ state: 'sending', nextRunAt: buildInstant(DAY_MS) });
+  const refusal = buildErrorReply(409, 'message_not_editable').body;
+
+  await renderWithQueue(<QueueStatus />, [buildMutation({ action: 'update', snapshot, refusal })]);
+
+  expect(screen.getByRole('button', { name: 'Fix' })).toBeVisible();
 });
 
 it.each([

@@ -6,6 +6,7 @@ import { twMerge } from 'tailwind-variants';
 import { Badge, Banner, ConfirmSheet, showErrorToast, Text, TextButton } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errors';
 import { navigateBack } from '@/lib/navigation';
+import { useCurrentTime } from '@/lib/use-current-time';
 
 import { describeChange } from './describe-change';
 import { useMutationQueue } from './hooks';
@@ -31,14 +32,21 @@ export function SyncStatus({ change, variant, className }: SyncStatusProps) {
   if (!change) {
     return null;
   }
-  if (variant !== 'row') {
-    return <SyncBanner change={change} isInForm={variant === 'form'} className={className} />;
-  }
+  return variant === 'row' ? (
+    <SyncBadge change={change} className={className} />
+  ) : (
+    <SyncBanner change={change} isInForm={variant === 'form'} className={className} />
+  );
+}
+
+function SyncBadge({ change, className }: { change: PendingChange; className?: string }) {
+  const { title } = describeChange(change, useCurrentTime());
+
   return (
     <View className={twMerge('flex-row flex-wrap items-center gap-x-2 gap-y-1', className)}>
       <Badge {...(change.refusal ? REFUSED_BADGE : PENDING_BADGE)} />
       <Text variant="caption" color="muted" className="shrink">
-        {describeChange(change).title}
+        {title}
       </Text>
     </View>
   );
@@ -49,7 +57,7 @@ type SyncBannerProps = { change: PendingChange; isInForm: boolean; className?: s
 function SyncBanner({ change, isInForm, className }: SyncBannerProps) {
   const { submitWrite, discardMutation } = useMutationQueue();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { title, description, fix, discardLabel } = describeChange(change);
+  const { title, description, fix, discardLabel } = describeChange(change, useCurrentTime());
   const { tone, icon } = change.refusal ? REFUSED_BADGE : PENDING_BADGE;
   const isNewRecord = change.action === 'create';
 
@@ -75,11 +83,12 @@ function SyncBanner({ change, isInForm, className }: SyncBannerProps) {
   const actions = discardLabel !== undefined && (
     <>
       {fix && !(isInForm && fix.href) && (
-        <TextButton label={fix.label} color={tone} onPress={fixChange} />
+        <TextButton label={fix.label} color={tone} className="justify-start" onPress={fixChange} />
       )}
       <TextButton
         label={discardLabel}
         color={tone}
+        className="justify-start"
         onPress={() => (isRemoval(change) ? discardMutation(change.id) : setIsConfirming(true))}
       />
     </>
