@@ -76,6 +76,19 @@ it('reports an open message that was deleted on another device', async () => {
   expect(app.state.message).toMatchObject({ data: undefined, error: { code: 'not_found' } });
 });
 
+it('keeps a message available offline after it has left Upcoming', async () => {
+  const server = createFakeServer();
+  const { id } = server.setRecord('messages', buildMessage());
+  const app = await launchApp(server);
+  server.setRecord('messages', buildMessage({ id, body: 'Van keys', state: 'sent' }));
+  await advanceTime(IDLE_INTERVAL_MS);
+  await app.setOffline(true);
+
+  await app.openView({ search: 'van' });
+
+  expect(app.state.messages.data).toMatchObject([{ id, state: 'sent' }]);
+});
+
 it('does not poll in the background', async () => {
   const server = createFakeServer();
   server.setRecord('messages', buildMessage({ state: 'sending' }));

@@ -61,15 +61,18 @@ function getOpenMessages(queryClient: QueryClient): Message[] {
     .flatMap(([, message]) => message ?? []);
 }
 
+function getOtherListParams(queryClient: QueryClient, type: 'active' | 'inactive'): ListParams[] {
+  return getCachedListParams(queryClient, type).filter(
+    ({ filter, search }) => filter !== 'upcoming' || search,
+  );
+}
+
 /** A failed request is repeated by the next poll, and the client reports an unreachable API. */
 async function pollMessages(clients: Clients) {
   const { queryClient } = clients;
-  const otherOpenLists = getCachedListParams(queryClient, 'active').filter(
-    ({ filter, search }) => filter !== 'upcoming' || search,
-  );
   await Promise.allSettled([
     pollUpcomingList(clients),
-    ...otherOpenLists.map((params) => pollList(clients, params)),
+    ...getOtherListParams(queryClient, 'active').map((params) => pollList(clients, params)),
     ...getOpenMessages(queryClient).map((message) => pollDetail(queryClient, message)),
     queryClient.refetchQueries({ queryKey: messageKeys.failures, type: 'active' }),
   ]);
@@ -97,6 +100,11 @@ async function pollList(clients: Clients, params: ListParams): Promise<MessageSu
 async function pollUpcomingList(clients: Clients) {
   const { api, queryClient } = clients;
   const removedRows = await pollList(clients, UPCOMING);
+  if (removedRows.length > 0) {
+    // The rows have moved to another tab, whose cached list must show them offline.
+    const closedLists = getOtherListParams(queryClient, 'inactive');
+    await Promise.all(closedLists.map((params) => pollList(clients, params)));
+  }
   if (getCachedList(queryClient, UPCOMING)?.pages.length === 1) {
     return;
   }
