@@ -17,7 +17,7 @@ export type StubRequest = {
 /** A response body, or a function that returns or resolves to one. */
 export type StubHandler = ((request: StubRequest) => unknown) | object | null;
 
-export class ErrorReply {
+class ErrorReply {
   constructor(readonly body: ApiError) {}
 }
 

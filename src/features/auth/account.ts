@@ -72,7 +72,8 @@ export function createAccount(services: AppServices, sessionStore: SessionStore)
 
   /** Returns the function that stops all background work. */
   function startSync() {
-    const stopFunctions = [startConnectivityMonitor(api)];
+    storage.setReadOnly(false);
+    const stopFunctions = [() => storage.setReadOnly(true), startConnectivityMonitor(api)];
     if (session) {
       stopFunctions.push(
         queue.start(),

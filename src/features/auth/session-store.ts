@@ -14,7 +14,7 @@ const storedSessionSchema = z.object({
 
 type Identity = { userId: string; email: string };
 
-export type ActiveSession = Identity & {
+type ActiveSession = Identity & {
   token: string;
   /** The profile from the sign-in response. After a restart it comes from the cache instead. */
   user?: User;

@@ -27,7 +27,7 @@ it('does not show a write as pending while its form waits for the reply', async 
   const app = await launchApp(server);
   server.replaceNextReply(new Promise(() => undefined));
 
-  void app.state.actions.cancelMessage(id);
+  await app.startAction(({ cancelMessage }) => cancelMessage(id));
   await advanceTime();
 
   expect(app.state.messages.data![0]!.pendingChange).toBeUndefined();

@@ -77,6 +77,13 @@ export async function launchApp(server: FakeServer, services?: AppServices) {
       }
       return outcome.value;
     },
+    /** Starts `action` without waiting for its reply. */
+    async startAction(action: (actions: Actions) => Promise<unknown>) {
+      await act(async () => {
+        void action(hook.result.current.actions);
+        await jest.advanceTimersByTimeAsync(0);
+      });
+    },
     async openView(view: View) {
       await hook.rerenderAsync(view);
       await advanceTime();
