@@ -1,10 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { gt } from 'drizzle-orm';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { LEASE_DURATION_MS } from '../../src/backup/runs/backup-leases.service.js';
+import { backupLeases } from '../../src/database/schema/backup-leases.js';
 import { buildMessageRecord, buildTemplateRecord } from '../factories/account-records.js';
 import { createApiAgent } from '../factories/user.js';
 import { type BackupAccount, createBackedUpAccount } from '../support/backup-account.js';
 import { runSchedulerFor } from '../support/run-scheduler.js';
 import { createTestApp } from '../support/test-app.js';
+import { waitUntil } from '../support/wait-until.js';
 
 const STALE_PREVIEW = { statusCode: 409, code: 'stale_preview' };
 
@@ -41,6 +44,23 @@ describe('during a backup', () => {
     const { taskResult } = await runDuringBackup(account, () => otherAccount.api.post('/backup'));
 
     expect(taskResult?.status).toBe(200);
+  });
+
+  it('the lease is renewed for as long as Google takes', async () => {
+    const account = await createBackedUpAccount();
+    const { clock, database } = account.app;
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+
+    const { taskResult } = await runDuringBackup(account, async () => {
+      clock.advanceBy(LEASE_DURATION_MS);
+      vi.advanceTimersToNextTimer();
+      const isRenewed = gt(backupLeases.expiresAt, clock.getCurrentTime());
+      await waitUntil(async () => (await database.$count(backupLeases, isRenewed)) === 1);
+      return account.api.post('/backup');
+    });
+
+    expect(taskResult?.body).toMatchObject({ code: 'backup_in_progress' });
   });
 
   it('a run takes over an expired lease, and the first run stops', async () => {
