@@ -22,7 +22,8 @@ export function getAvailableActions(
   const isSynced = pendingChange === undefined;
   // The message and its occurrences are separate queries, so a cached occurrence can be outdated.
   const isOccurrenceCurrent =
-    latestOccurrence?.occurrenceAt === message.latestOccurrence?.occurrenceAt;
+    latestOccurrence?.occurrenceAt === message.latestOccurrence?.occurrenceAt &&
+    latestOccurrence?.failedCount === message.latestOccurrence?.failedCount;
   const canResend = isSynced && isOccurrenceCurrent && state !== 'cancelled';
 
   return {

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { Banner, List, SkeletonCard, Spinner, TextButton } from '@/components/ui';
+import { Banner, List, SkeletonCard, TextButton } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
 import { OfflineBanner } from '@/features/sync/offline-banner';
 import { SyncStatus } from '@/features/sync/sync-status';
@@ -16,6 +16,7 @@ import { DetailItemView } from './detail-item-view';
 import { buildDetailItems, type DetailItem, type SectionModes } from './detail-items';
 import { FailureNotice } from './failure-notice';
 import { useViewedFailure } from './use-viewed-failure';
+import { NextPageFooter } from '../components/next-page-footer';
 
 type DetailListProps = {
   message: Local<Message>;
@@ -103,16 +104,5 @@ function OccurrencesStatus({ query }: { query: PagedQueryState<Occurrence> }) {
   if (query.isLoading) {
     return <SkeletonCard rowCount={2} className="mt-5" />;
   }
-  if (!query.hasNextPage) {
-    return null;
-  }
-  return (
-    <View className="min-h-14 justify-center">
-      {query.isFetchingNextPage ? (
-        <Spinner />
-      ) : (
-        <TextButton label="Show earlier" onPress={query.fetchNextPage} />
-      )}
-    </View>
-  );
+  return <NextPageFooter query={query} />;
 }

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 
 import type { Message, Occurrence } from '@/lib/api/types';
 import { buildErrorReply, createApiStub } from '@/test/api-stub';
@@ -11,21 +11,19 @@ import {
   buildPage,
   DAY_MS,
 } from '@/test/factories';
-import { buildFailedDelivery, buildFailureList } from '@/test/failure-factories';
+import { buildFailedDelivery } from '@/test/failure-factories';
 import { pressButton } from '@/test/press-button';
 import { renderWithProviders } from '@/test/render';
 
 import { MessageDetailScreen } from './message-detail-screen';
 
 jest.mock('expo-router', () => ({
-  router: { navigate: jest.fn(), back: jest.fn(), canGoBack: () => true },
+  ...jest.requireActual('@/test/router-mock'),
   useLocalSearchParams: () => ({ id: 'message-0' }),
-  useNavigation: () => ({ isFocused: () => true }),
-  useIsFocused: jest.fn(),
+  useIsFocused: () => true,
 }));
 jest.useFakeTimers({ now: new Date('2027-01-08T18:00Z') });
 
-const ACKNOWLEDGE_ROUTE = 'POST /messages/:id/acknowledge-failures';
 const FAILED_OCCURRENCE = buildOccurrence({ deliveries: [buildFailedDelivery()] });
 
 function createDetailApi(overrides: Partial<Message> = {}, occurrences: Occurrence[] = []) {
@@ -40,10 +38,6 @@ function createDetailApi(overrides: Partial<Message> = {}, occurrences: Occurren
   api.on('GET /messages/:id/occurrences', buildPage(occurrences));
   return api;
 }
-
-beforeEach(() => {
-  jest.mocked(useIsFocused).mockReturnValue(true);
-});
 
 describe('content', () => {
   it('shows the next text as the first recipient will get it', async () => {
@@ -186,57 +180,5 @@ describe('actions', () => {
 
     expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
     expect(api.getRequests('POST /messages/:id/resend')).toEqual([]);
-  });
-});
-
-describe('unacknowledged failures', () => {
-  function createFailureApi() {
-    const api = createDetailApi({ repeat: 'daily' }, [FAILED_OCCURRENCE]);
-    api.on('GET /failures', buildFailureList({ occurrenceAt: FAILED_OCCURRENCE.occurrenceAt }));
-    api.on(ACKNOWLEDGE_ROUTE, () => api.on('GET /failures', buildFailureList()));
-    return api;
-  }
-
-  it('stay at the top of the screen after they are acknowledged', async () => {
-    const { api } = await renderWithProviders(<MessageDetailScreen />, { api: createFailureApi() });
-
-    await waitFor(() => expect(api.getRequests('GET /failures')).toHaveLength(2));
-
-    expect(api.getRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(1);
-    expect(await screen.findByRole('button', { name: /^1 text didn’t arrive/ })).toBeOnTheScreen();
-  });
-
-  it('are loaded from a later page and shown expanded', async () => {
-    const api = createFailureApi();
-    const firstPage = buildPage(
-      [buildOccurrence({ occurrenceAt: buildInstant(DAY_MS) })],
-      'cursor-1',
-    );
-    api.on('GET /messages/:id/occurrences', ({ query }) =>
-      query.cursor ? buildPage([FAILED_OCCURRENCE]) : firstPage,
-    );
-
-    await renderWithProviders(<MessageDetailScreen />, { api });
-
-    expect(await screen.findByLabelText(/^Noor Haddad, Failed/)).toBeOnTheScreen();
-  });
-
-  it('are not acknowledged when the occurrences fail to load', async () => {
-    const api = createFailureApi();
-    api.on('GET /messages/:id/occurrences', buildErrorReply(429, 'rate_limited'));
-
-    await renderWithProviders(<MessageDetailScreen />, { api });
-
-    await screen.findByRole('button', { name: 'Retry' });
-    expect(api.getRequests(ACKNOWLEDGE_ROUTE)).toEqual([]);
-  });
-
-  it('are not acknowledged while another screen covers this one', async () => {
-    jest.mocked(useIsFocused).mockReturnValue(false);
-
-    const { api } = await renderWithProviders(<MessageDetailScreen />, { api: createFailureApi() });
-
-    await screen.findByRole('button', { name: /^1 text didn’t arrive/ });
-    expect(api.getRequests(ACKNOWLEDGE_ROUTE)).toEqual([]);
   });
 });

@@ -28,6 +28,12 @@ export function HomeScreen() {
   // The empty state has its own New message button.
   const isEmpty = messagesQuery.data?.length === 0;
 
+  function openNewMessage() {
+    // The saved message will be listed under Upcoming.
+    setFilter('upcoming');
+    router.navigate('/messages/new');
+  }
+
   return (
     <Screen>
       {searchInput === null ? (
@@ -44,9 +50,10 @@ export function HomeScreen() {
         filter={filter}
         search={search}
         query={messagesQuery}
+        onCreate={openNewMessage}
       />
       {searchInput === null && !isEmpty && (
-        <FloatingButton label="New message" onPress={() => router.navigate('/messages/new')} />
+        <FloatingButton label="New message" onPress={openNewMessage} />
       )}
     </Screen>
   );

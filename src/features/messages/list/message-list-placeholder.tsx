@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { EmptyState, type EmptyStateProps, ErrorState, SkeletonCard } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { QueryState } from '@/lib/api/query-state';
@@ -29,10 +27,16 @@ type MessageListPlaceholderProps = {
   filter: MessageFilter;
   search: string;
   query: QueryState<unknown>;
+  onCreate: () => void;
 };
 
 /** Explains why the list has no rows. */
-export function MessageListPlaceholder({ filter, search, query }: MessageListPlaceholderProps) {
+export function MessageListPlaceholder({
+  filter,
+  search,
+  query,
+  onCreate,
+}: MessageListPlaceholderProps) {
   if (query.error) {
     return (
       <ErrorState
@@ -62,7 +66,7 @@ export function MessageListPlaceholder({ filter, search, query }: MessageListPla
       action={{
         label: 'New message',
         icon: 'add',
-        onPress: () => router.navigate('/messages/new'),
+        onPress: onCreate,
       }}
       className="pt-24"
     />

@@ -13,14 +13,17 @@ import { useFailures } from '../api';
 import { FailuresBanner } from './failures-banner';
 import { MessageListItem } from './message-list-item';
 import { MessageListPlaceholder } from './message-list-placeholder';
+import { NextPageFooter } from '../components/next-page-footer';
 
 type MessageListProps = {
   filter: MessageFilter;
   search: string;
   query: PagedQueryState<Local<MessageSummary>>;
+  onCreate: () => void;
 };
 
-export function MessageList({ filter, search, query }: MessageListProps) {
+export function MessageList(props: MessageListProps) {
+  const { filter, query } = props;
   const formatter = useDateFormatter();
   const failuresQuery = useFailures();
   const messages = query.data ?? [];
@@ -46,9 +49,10 @@ export function MessageList({ filter, search, query }: MessageListProps) {
           {messages.length > 0 && <TimeZoneNote className="pt-3" />}
         </View>
       }
-      ListEmptyComponent={<MessageListPlaceholder filter={filter} search={search} query={query} />}
+      ListEmptyComponent={<MessageListPlaceholder {...props} />}
+      ListFooterComponent={<NextPageFooter query={query} />}
       bottomInset={FLOATING_BUTTON_INSET}
-      isLoadingMore={query.isFetchingNextPage}
+
       onEndReached={query.fetchNextPage}
       onEndReachedThreshold={2}
       onRefresh={() => Promise.all([query.refetch(), failuresQuery.refetch()])}
