@@ -1,5 +1,3 @@
-import '@/device/intl-polyfills';
-
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/app-root';

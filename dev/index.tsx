@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import '@/device/intl-polyfills';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';

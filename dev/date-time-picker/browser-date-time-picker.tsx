@@ -1,10 +1,12 @@
-import { tz, TZDate } from '@date-fns/tz';
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, FieldErrorText, Sheet, TextField } from '@/components/ui';
 import { getLocalDate } from '@/lib/dates';
+import { toInstant, toLocalTime } from '@/lib/local-time';
 import type { DateTimePickerProps } from '@/lib/services';
 
 import { MonthCalendar } from './month-calendar';
@@ -26,14 +28,13 @@ function PickerForm({
   onConfirm,
   onClose,
 }: DateTimePickerProps) {
+  const localTime = toLocalTime(value, timeZone);
   const [dateText, setDateText] = useState(getLocalDate(value, timeZone));
-  const [timeText, setTimeText] = useState(format(new TZDate(value, timeZone), 'HH:mm'));
-  const selection = parse(`${dateText} ${timeText}`, 'yyyy-MM-dd H:mm', value, {
-    in: tz(timeZone),
-  });
+  const [timeText, setTimeText] = useState(format(localTime, 'HH:mm'));
+  const selection = parse(`${dateText} ${timeText}`, 'yyyy-MM-dd H:mm', localTime);
 
   function confirmSelection() {
-    onConfirm(new Date(selection.getTime()));
+    onConfirm(toInstant(selection, timeZone));
     onClose();
   }
 

@@ -1,8 +1,12 @@
-import { tz, TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays, format, isSameYear, parseISO, setHours } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { isSameYear } from 'date-fns/isSameYear';
+import { setHours } from 'date-fns/setHours';
 
-/** A Date, or an ISO 8601 string with an offset. */
-export type Instant = Date | string;
+import { getLocalMidnight, type Instant, toInstant, toLocalTime } from './local-time';
+
+export type { Instant };
 
 export type DateFormatter = ReturnType<typeof createDateFormatter>;
 
@@ -15,17 +19,17 @@ const RELATIVE_DAY_NAMES = new Map([
 type DateFormatterOptions = { timeZone: string; is24Hour: boolean; currentTime: Date };
 
 export function createDateFormatter({ timeZone, is24Hour, currentTime }: DateFormatterOptions) {
-  const context = { in: tz(timeZone) };
+  const currentLocalTime = toLocalTime(currentTime, timeZone);
 
   const formatPattern = (instant: Instant, pattern: string) =>
-    format(new Date(instant), pattern, context);
+    format(toLocalTime(instant, timeZone), pattern);
   const getDayOffset = (instant: Instant) =>
-    differenceInCalendarDays(new Date(instant), currentTime, context);
+    differenceInCalendarDays(toLocalTime(instant, timeZone), currentLocalTime);
   const getRelativeDayName = (instant: Instant) => RELATIVE_DAY_NAMES.get(getDayOffset(instant));
   const formatDate = (instant: Instant) =>
     formatPattern(
       instant,
-      isSameYear(new Date(instant), currentTime, context) ? 'MMM d' : 'MMM d, yyyy',
+      isSameYear(toLocalTime(instant, timeZone), currentLocalTime) ? 'MMM d' : 'MMM d, yyyy',
     );
   const formatWeekdayDate = (instant: Instant) =>
     `${formatPattern(instant, 'EEE')}, ${formatDate(instant)}`;
@@ -59,12 +63,12 @@ export function createDateFormatter({ timeZone, is24Hour, currentTime }: DateFor
 
 /** Returns the YYYY-MM-DD date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return format(new TZDate(new Date(instant), timeZone), 'yyyy-MM-dd');
+  return formatISO(toLocalTime(instant, timeZone), { representation: 'date' });
 }
 
 /** Returns the instant at `hour` o'clock on a YYYY-MM-DD date in `timeZone`. */
 export function parseLocalDate(localDate: string, timeZone: string, hour = 12): Date {
-  return new Date(setHours(parseISO(localDate, { in: tz(timeZone) }), hour).getTime());
+  return toInstant(setHours(getLocalMidnight(localDate), hour), timeZone);
 }
 
 /** Returns "45 s", "2.5 min" or "3 h 19 min". */

@@ -1,4 +1,4 @@
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { IconName, Tone } from '@/components/ui';
 import type { Local } from '@/features/sync/types';

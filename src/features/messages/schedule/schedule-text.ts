@@ -1,4 +1,5 @@
-import { addSeconds, roundToNearestMinutes } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import type { Repeat } from '@/lib/api/types';
 import type { DateFormatter, Instant } from '@/lib/dates';

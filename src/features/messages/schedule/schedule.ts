@@ -1,9 +1,10 @@
-import { tz } from '@date-fns/tz';
-import { isWeekend, nextMonday } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
+import { nextMonday } from 'date-fns/nextMonday';
 import { z } from 'zod';
 
 import type { Repeat } from '@/lib/api/types';
 import { getLocalDate } from '@/lib/dates';
+import { toInstant, toLocalTime } from '@/lib/local-time';
 import { MIN_SCHEDULE_LEAD_MS } from '@rules/limits';
 
 export type Schedule = {
@@ -44,10 +45,11 @@ export function createScheduleSchema({ timeZone, isSendAtExempt }: ScheduleSchem
 
 /** Returns `sendAt`, or the following Monday for a weekdays repeat that starts on a weekend. */
 export function getFirstRunAt({ sendAt, repeat }: Schedule, timeZone: string): string | null {
-  const context = { in: tz(timeZone) };
-  return sendAt !== null && repeat === 'weekdays' && isWeekend(sendAt, context)
-    ? new Date(nextMonday(sendAt, context).getTime()).toISOString()
-    : sendAt;
+  if (sendAt === null || repeat !== 'weekdays') {
+    return sendAt;
+  }
+  const localTime = toLocalTime(sendAt, timeZone);
+  return isWeekend(localTime) ? toInstant(nextMonday(localTime), timeZone).toISOString() : sendAt;
 }
 
 export function getSendAtError(sendAt: string, currentTime: Date): string | undefined {

@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState } from 'react';
 
 import { ListRow } from '@/components/ui';

@@ -1,14 +1,12 @@
-import { tz } from '@date-fns/tz';
-import {
-  addDays,
-  addHours,
-  addMinutes,
-  getHours,
-  nextMonday,
-  roundToNearestMinutes,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { nextMonday } from 'date-fns/nextMonday';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { startOfDay } from 'date-fns/startOfDay';
 
-import { type DateFormatter, getLocalDate, type Instant, parseLocalDate } from '@/lib/dates';
+import { type DateFormatter, getLocalDate, type Instant } from '@/lib/dates';
+import { getLocalMidnight, type LocalTime, toInstant, toLocalTime } from '@/lib/local-time';
 
 const MORNING_HOUR = 9;
 const EVENING_HOUR = 18;
@@ -26,10 +24,10 @@ export function listTimePresets({
   timeZone,
   formatHour,
 }: DateFormatter): TimePreset[] {
-  const context = { in: tz(timeZone) };
-  const evening = setLocalHour(currentTime, EVENING_HOUR, timeZone);
-  const tomorrow = setLocalHour(addDays(currentTime, 1, context), MORNING_HOUR, timeZone);
-  const monday = setLocalHour(nextMonday(currentTime, context), MORNING_HOUR, timeZone);
+  const today = toLocalTime(currentTime, timeZone);
+  const evening = setLocalHour(today, EVENING_HOUR, timeZone);
+  const tomorrow = setLocalHour(addDays(today, 1), MORNING_HOUR, timeZone);
+  const monday = setLocalHour(nextMonday(today), MORNING_HOUR, timeZone);
   const presets: TimePreset[] = [
     { id: 'inOneHour', label: 'In 1 hour', sendAt: getTimeInOneHour(currentTime) },
     { id: 'thisEvening', label: formatHour(evening), sendAt: evening },
@@ -57,8 +55,7 @@ export function suggestSendAt(
   deadline: string,
   { leadDays, currentTime, timeZone }: SuggestionOptions,
 ): string | null {
-  const context = { in: tz(timeZone) };
-  const leadDate = addDays(parseLocalDate(deadline, timeZone), -leadDays, context);
+  const leadDate = addDays(getLocalMidnight(deadline), -leadDays);
   const preferredTime = setLocalHour(leadDate, MORNING_HOUR, timeZone);
   if (hasPresetLead(preferredTime, currentTime)) {
     return preferredTime;
@@ -68,7 +65,7 @@ export function suggestSendAt(
     nearestTo: 15,
     roundingMethod: 'ceil',
   }).toISOString();
-  const morningDate = addHours(earliestTime, 24 - NIGHT_START_HOUR);
+  const morningDate = addHours(toLocalTime(earliestTime, timeZone), 24 - NIGHT_START_HOUR);
   const candidates = isNightTime(earliestTime, timeZone)
     ? [setLocalHour(morningDate, MORNING_HOUR, timeZone), earliestTime]
     : [earliestTime];
@@ -76,7 +73,7 @@ export function suggestSendAt(
 }
 
 export function isNightTime(instant: Instant, timeZone: string): boolean {
-  const hour = getHours(instant, { in: tz(timeZone) });
+  const hour = toLocalTime(instant, timeZone).getHours();
   return hour >= NIGHT_START_HOUR || hour < NIGHT_END_HOUR;
 }
 
@@ -89,6 +86,6 @@ function hasPresetLead(sendAt: string, currentTime: Date): boolean {
   return new Date(sendAt) >= addMinutes(currentTime, MIN_PRESET_LEAD_MINUTES);
 }
 
-function setLocalHour(instant: Date, hour: number, timeZone: string): string {
-  return parseLocalDate(getLocalDate(instant, timeZone), timeZone, hour).toISOString();
+function setLocalHour(localTime: LocalTime, hour: number, timeZone: string): string {
+  return toInstant(addHours(startOfDay(localTime), hour), timeZone).toISOString();
 }
