@@ -19,7 +19,7 @@ type ScheduleFieldsProps = {
   errors: FormErrors<Schedule>;
   presetIds: TimePresetId[];
   onChange: (changes: Partial<Schedule>) => void;
-  /** FieldNotes, shown under the send time. */
+  /** FieldNotes, shown under a valid send time. */
   sendTimeNotes?: ReactNode;
   /** Further rows of the card. */
   children?: ReactNode;
@@ -52,7 +52,7 @@ export const ScheduleFields = memo(function ScheduleFields({
             text={`Weekends are skipped, so it starts ${formatWeekdayDate(firstRunAt)}.`}
           />
         )}
-        {sendTimeNotes}
+        {!errors.sendAt && sendTimeNotes}
         <Divider />
         <RepeatRow schedule={schedule} error={errors.repeatUntil} onChange={onChange} />
         {children}
