@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { CardSegment, Icon, SectionHeader, Text, TextButton, Touchable } from '@/components/ui';
 import { useDateFormatter } from '@/features/profile/use-profile';
-import type { Message, Occurrence } from '@/lib/api/types';
+import type { Occurrence } from '@/lib/api/types';
 import { formatCount } from '@/lib/text';
 
 import { formatDeliveryCounts } from './delivery-status';
@@ -18,7 +18,12 @@ type ItemProps<Item> = {
 
 export function DetailItemView({ item, ...props }: ItemProps<DetailItem>) {
   if (item.type === 'recipientsHeader') {
-    return <SectionHeader title="Recipients" detail={formatRecipientCount(item.message)} />;
+    return (
+      <SectionHeader
+        title="Recipients"
+        detail={formatCount(item.recipientCount, 'person', 'people')}
+      />
+    );
   }
   if (item.type === 'occurrenceHeader') {
     return <OccurrenceHeader occurrence={item.occurrence} />;
@@ -30,12 +35,6 @@ export function DetailItemView({ item, ...props }: ItemProps<DetailItem>) {
       </CardSegment>
     </View>
   );
-}
-
-/** Offline, a message that was cached only as a list row has just its first recipient. */
-function formatRecipientCount({ recipients, recipientCount }: Message): string {
-  const text = formatCount(recipientCount, 'person', 'people');
-  return recipients.length < recipientCount ? `Showing ${recipients.length} of ${text}` : text;
 }
 
 function OccurrenceHeader({ occurrence }: { occurrence: Occurrence }) {

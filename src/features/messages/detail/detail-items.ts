@@ -24,7 +24,7 @@ export type CardRow = RowContent & ItemKeys & { isFirst: boolean; isLast: boolea
 
 export type DetailItem =
   | CardRow
-  | (ItemKeys & { type: 'recipientsHeader'; message: Message })
+  | (ItemKeys & { type: 'recipientsHeader'; recipientCount: number })
   | (ItemKeys & { type: 'occurrenceHeader'; occurrence: Occurrence });
 
 type DetailState = {
@@ -63,7 +63,7 @@ function buildRecipientItems({ message, occurrences, modes }: DetailState): Deta
   const isOnlySection = occurrences.length === 0;
 
   return [
-    { type: 'recipientsHeader', key: sectionKey, sectionKey, message },
+    { type: 'recipientsHeader', key: sectionKey, sectionKey, recipientCount: rows.length },
     ...buildCard(sectionKey, isOnlySection ? rows : truncateRows(rows, modes[sectionKey])),
   ];
 }

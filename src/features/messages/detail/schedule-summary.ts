@@ -10,7 +10,7 @@ import { REPEAT_LABELS } from '../schedule/repeat-labels';
 
 export type ScheduleSummary = { icon: IconName; tone: Tone; title: string; caption: string };
 
-/** Describes what is next. Returns null for a one-off that has started, whose occurrence says it all. */
+/** Describes the next occurrence or its absence. Returns null for a one-off that has started. */
 export function getScheduleSummary(
   message: Local<Message>,
   formatter: DateFormatter,
