@@ -1,10 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidColorsNight, withAndroidStyles } from 'expo/config-plugins';
 import { z } from 'zod';
 
 import { version } from './package.json';
 import type { BuildSettings } from './src/device/build-settings';
 
 const APPLICATION_ID = 'app.sendcue';
+const PRIMARY_COLOR = '#5B3DE8';
+const DARK_ACCENT_COLOR = '#A995FF';
 
 const googleClientIdSchema = z.string().endsWith('.apps.googleusercontent.com');
 
@@ -31,6 +34,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: PRIMARY_COLOR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -40,12 +44,17 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: '#5B3DE8',
+      backgroundColor: PRIMARY_COLOR,
     },
     // The storage key stays in the Keystore, so restored app data could not be decrypted.
     allowBackup: false,
-    // The expo-contacts plugin adds this permission, and the app only reads contacts.
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    // Expo's template and plugins add these permissions, which the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   extra: {
     apiUrl: environment.EXPO_PUBLIC_API_URL,
@@ -55,8 +64,9 @@ const config: ExpoConfig = {
     },
   } satisfies BuildSettings,
   plugins: [
-    'expo-router',
-    'expo-localization',
+    ['expo-router', { sitemap: false }],
+    // The app is in English, so it must not be mirrored on a phone set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-contacts',
@@ -78,4 +88,26 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Android's date and time dialogs and its text selection use `colorAccent`, teal by default. */
+function withAndroidAccentColor(baseConfig: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+
+  const styledConfig = withAndroidStyles(baseConfig, (stylesConfig) => ({
+    ...stylesConfig,
+    modResults: Styles.assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    }),
+  }));
+  return withAndroidColorsNight(styledConfig, (colorsConfig) => ({
+    ...colorsConfig,
+    modResults: Colors.assignColorValue(colorsConfig.modResults, {
+      name: 'colorPrimary',
+      value: DARK_ACCENT_COLOR,
+    }),
+  }));
+}
+
+export default withAndroidAccentColor(config);
