@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV } from 'react-native-mmkv';
 
 import { openEncryptedStorage } from './storage';
 
@@ -7,7 +7,7 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 jest.mock('expo-secure-store', () => ({ getItem: jest.fn(), setItem: jest.fn() }));
-jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
+jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn(), deleteMMKV: jest.fn() }));
 
 function getUsedEncryptionKey() {
   return jest.mocked(createMMKV).mock.lastCall?.[0]?.encryptionKey;
@@ -39,5 +39,16 @@ describe('openEncryptedStorage', () => {
     openEncryptedStorage();
 
     expect(getUsedEncryptionKey()).toBe('stored-key');
+  });
+
+  it.each([
+    ['deletes a file whose key is missing', null, [['sendcue']]],
+    ['keeps a file whose key is stored', 'stored-key', []],
+  ])('%s', (_description, storedKey, expectedCalls) => {
+    jest.mocked(SecureStore.getItem).mockReturnValue(storedKey);
+
+    openEncryptedStorage();
+
+    expect(jest.mocked(deleteMMKV).mock.calls).toEqual(expectedCalls);
   });
 });

@@ -1,9 +1,10 @@
 import { getRandomValues } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import { createMMKV, type MMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 
 import type { TokenStorage } from '@/lib/services';
 
+const STORAGE_ID = 'sendcue';
 const SESSION_TOKEN_KEY = 'session-token';
 const ENCRYPTION_KEY_KEY = 'storage-encryption-key';
 /** Encodes to 32 Base64 characters, MMKV's maximum key length for AES-256. */
@@ -16,10 +17,15 @@ export const secureTokenStorage: TokenStorage = {
 };
 
 export function openEncryptedStorage(): MMKV {
+  const storedKey = SecureStore.getItem(ENCRYPTION_KEY_KEY);
+  if (storedKey === null) {
+    // An iOS backup can restore the file to another phone without its key.
+    deleteMMKV(STORAGE_ID);
+  }
   return createMMKV({
-    id: 'sendcue',
+    id: STORAGE_ID,
     encryptionType: 'AES-256',
-    encryptionKey: SecureStore.getItem(ENCRYPTION_KEY_KEY) ?? createEncryptionKey(),
+    encryptionKey: storedKey ?? createEncryptionKey(),
     // The storage holds unsynced writes, which the default strategy discards after a failed CRC.
     recoveryStrategy: 'recover-on-error',
   });
