@@ -1,15 +1,15 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 
+import { SheetProvider } from '@/components/ui';
 import { useUser } from '@/features/profile/use-profile';
 import { UserProvider } from '@/features/profile/user-provider';
 
 export default function SignedInLayout() {
   return (
     <UserProvider>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <SignedInStack />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </UserProvider>
   );
 }

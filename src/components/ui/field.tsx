@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export const getFieldFrameClasses = tv({
   base: 'min-h-[50px] flex-row items-center gap-2 rounded-xl border border-border bg-card px-3.5',
@@ -30,17 +31,13 @@ export function Field({ label, error, children }: FieldProps) {
 }
 
 export function FieldErrorText({ error }: { error?: string }) {
+  useAnnouncement(error);
+
   if (!error) {
     return null;
   }
   return (
-    <Text
-      role="alert"
-      aria-live="polite"
-      variant="caption"
-      color="danger"
-      className="px-0.5 pt-1.5"
-    >
+    <Text role="alert" variant="caption" color="danger" className="px-0.5 pt-1.5">
       {error}
     </Text>
   );

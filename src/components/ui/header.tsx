@@ -15,7 +15,8 @@ export function TabHeader({ title, children }: { title: string; children?: React
         variant="title"
         numberOfLines={1}
         adjustsFontSizeToFit
-        className="flex-1"
+        // Without a line height, which iOS does not scale when it fits the text.
+        className="flex-1 text-[30px]"
       >
         {title}
       </Text>

@@ -7,6 +7,8 @@ import { Touchable } from './touchable';
 type IconButtonProps = {
   icon: IconName;
   label: string;
+  /** The value that the button changes, which a screen reader speaks after each press. */
+  valueText?: string;
   onPress: () => void;
   color?: TextColor;
   size?: number;
@@ -17,6 +19,7 @@ type IconButtonProps = {
 export function IconButton({
   icon,
   label,
+  valueText,
   onPress,
   color,
   size = 24,
@@ -26,6 +29,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      accessibilityValue={{ text: valueText }}
       disabled={isDisabled}
       onPress={onPress}
       className={twMerge(

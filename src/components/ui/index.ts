@@ -29,6 +29,7 @@ export * from './section-header';
 export * from './segmented-control';
 export * from './sheet';
 export * from './sheet-frame';
+export { SheetProvider } from './sheet-provider';
 export * from './skeleton';
 export * from './sms-bubble';
 export * from './spinner';

@@ -4,6 +4,7 @@ import { RefreshControl, View } from 'react-native';
 
 import { Spinner } from './spinner';
 import { SCREEN_PADDING, useThemeColor } from './theme';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
   /** Enables pull to refresh. The indicator shows until the promise settles. */
@@ -23,6 +24,8 @@ export function List<Item>({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const indicatorColor = useThemeColor('accent');
   const indicatorBackgroundColor = useThemeColor('card');
+  // The keyboard covers the list without resizing it.
+  const paddingBottom = bottomInset + useKeyboardHeight();
 
   function handleRefresh() {
     setIsRefreshing(true);
@@ -31,7 +34,7 @@ export function List<Item>({
 
   return (
     <FlashList
-      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // FlashList would otherwise keep a row that is inserted at the top out of view.

@@ -8,6 +8,7 @@ import { SearchField } from './search-field';
 import { type SheetControlProps, SheetFrame, useSheetBottomPadding } from './sheet-frame';
 import { Text } from './text';
 import { SCREEN_PADDING } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 type PickerSheetProps<Option> = SheetControlProps & {
   title: string;
@@ -36,6 +37,7 @@ function PickerContent<Option>({
 }: PickerSheetProps<Option>) {
   const [query, setQuery] = useState('');
   const paddingBottom = useSheetBottomPadding();
+  useAnnouncement(title);
 
   return (
     <View role="dialog" aria-modal aria-label={title} className="flex-1">

@@ -16,7 +16,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
-    <View role="tablist" className="flex-row rounded-xl bg-elevated">
+    <View role="tablist" className="flex-row flex-wrap rounded-xl bg-elevated">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,12 +34,7 @@ export function SegmentedControl<Value extends string>({
                 isSelected && 'bg-selected shadow-sm',
               )}
             >
-              <Text
-                variant="label"
-                color={isSelected ? 'foreground' : 'muted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <Text variant="label" color={isSelected ? 'foreground' : 'muted'}>
                 {option.label}
               </Text>
             </View>

@@ -3,14 +3,16 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetContainer } from './sheet-provider';
 import { useThemeColor } from './theme';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const CORNER_RADII = { borderRadius: 0, borderTopLeftRadius: 24, borderTopRightRadius: 24 };
 const ANIMATION_CONFIG = { duration: 220 };
 
 export type SheetControlProps = {
@@ -22,7 +24,18 @@ export type SheetControlProps = {
 type SheetFrameProps = SheetControlProps & { isFullHeight?: boolean; children: ReactNode };
 
 /** A controlled bottom sheet, for content that brings its own BottomSheetFlatList. */
-export function SheetFrame({ isOpen, onClose, isFullHeight = false, children }: SheetFrameProps) {
+export function SheetFrame(props: SheetFrameProps) {
+  const { isOpen } = props;
+  const [{ wasOpen, openCount }, setHistory] = useState({ wasOpen: isOpen, openCount: 0 });
+  if (isOpen !== wasOpen) {
+    setHistory({ wasOpen: isOpen, openCount: openCount + Number(isOpen) });
+  }
+
+  // A modal ignores `present` while it closes, so each opening gets a new one.
+  return <SheetModal key={openCount} {...props} />;
+}
+
+function SheetModal({ isOpen, onClose, isFullHeight = false, children }: SheetFrameProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
@@ -72,8 +85,9 @@ export function SheetFrame({ isOpen, onClose, isFullHeight = false, children }: 
       topInset={insets.top + 12}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      containerComponent={SheetContainer}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: useThemeColor('card'), borderRadius: 24 }}
+      backgroundStyle={{ backgroundColor: useThemeColor('card'), ...CORNER_RADII }}
       handleIndicatorStyle={{ backgroundColor: useThemeColor('border'), width: 40, height: 5 }}
       onDismiss={handleDismiss}
     >
@@ -84,8 +98,7 @@ export function SheetFrame({ isOpen, onClose, isFullHeight = false, children }: 
 
 /** The padding that keeps a sheet's content above the home indicator and the keyboard. */
 export function useSheetBottomPadding(): number {
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  return Math.max(keyboardHeight, useSafeAreaInsets().bottom, 8) + 8;
+  return Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom, 8) + 8;
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { type SheetControlProps, SheetFrame, useSheetBottomPadding } from './sheet-frame';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export type SheetProps = SheetControlProps & {
   title: string;
@@ -14,6 +15,7 @@ export type SheetProps = SheetControlProps & {
 /** A bottom sheet as tall as its content. The content mounts when it opens. */
 export function Sheet({ title, description, children, ...controlProps }: SheetProps) {
   const paddingBottom = useSheetBottomPadding();
+  useAnnouncement(controlProps.isOpen ? title : undefined);
 
   return (
     <SheetFrame {...controlProps}>
@@ -22,7 +24,6 @@ export function Sheet({ title, description, children, ...controlProps }: SheetPr
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={controlProps.onClose}
           className="gap-3 px-5 pt-1"
           style={{ paddingBottom }}
         >

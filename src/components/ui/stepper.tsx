@@ -20,16 +20,18 @@ export function Stepper({ label, value, valueText, min, max, onChange }: Stepper
         icon="remove"
         size={18}
         label={`Decrease ${label}`}
+        valueText={valueText}
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text aria-live="polite" variant="label" className="-mx-2 min-w-8 text-center font-semibold">
+      <Text variant="label" className="-mx-2 min-w-8 text-center font-semibold">
         {valueText}
       </Text>
       <IconButton
         icon="add"
         size={18}
         label={`Increase ${label}`}
+        valueText={valueText}
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />

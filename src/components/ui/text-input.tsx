@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -15,12 +16,13 @@ export function TextInput({ className, ...props }: TextInputProps & { 'aria-labe
   return (
     <NativeTextInput
       className={twMerge(
-        'min-h-12 min-w-0 font-normal text-[16px] text-foreground outline-none',
+        'min-h-12 min-w-0 px-0 font-normal text-[16px] text-foreground web:outline-none',
         className,
       )}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={useThemeColor('muted')}
-      cursorColor={useThemeColor('accent')}
+      // Android would paint this color opaque, so it takes its colors from the native theme.
+      selectionColor={Platform.select({ ios: useThemeColor('accent') })}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       {...props}
     />

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak each new `text`, because iOS ignores `aria-live`. */
+export function useAnnouncement(text: string | undefined) {
+  useEffect(() => {
+    if (text) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}
