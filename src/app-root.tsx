@@ -9,7 +9,8 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,9 +18,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/ui';
 import { type AppServices, ServicesContext } from '@/lib/services';
 
-void SplashScreen.preventAutoHideAsync();
+import { routeContext } from './route-context';
 
-const routeContext = require.context('./app');
+void SplashScreen.preventAutoHideAsync();
 
 type AppRootProps = {
   services: AppServices;
@@ -27,6 +28,7 @@ type AppRootProps = {
   children?: ReactNode;
 };
 
+/** Keep changing state out of this component: each render of ExpoRoot remounts every screen. */
 export function AppRoot({ services, children }: AppRootProps) {
   const [areFontsLoaded, fontError] = useFonts({
     Inter_400Regular,
@@ -36,12 +38,6 @@ export function AppRoot({ services, children }: AppRootProps) {
     ...Ionicons.font,
   });
 
-  useEffect(() => {
-    if (areFontsLoaded) {
-      SplashScreen.hide();
-    }
-  }, [areFontsLoaded]);
-
   if (fontError) {
     throw fontError;
   }
@@ -50,16 +46,19 @@ export function AppRoot({ services, children }: AppRootProps) {
   }
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <StatusBar style="auto" />
-            <ExpoRoot context={routeContext} />
-            {children}
-            <ToastHost />
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      {/* Covers the white native root view, which shows while one navigator replaces another. */}
+      <View className="flex-1 bg-background">
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar style="auto" />
+              <ExpoRoot context={routeContext} />
+              {children}
+              <ToastHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </View>
     </ServicesContext>
   );
 }

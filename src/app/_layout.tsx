@@ -1,4 +1,6 @@
 import { Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
 
 import { useNavigationTheme } from '@/components/ui';
 import { AccountProvider } from '@/features/auth/account-provider';
@@ -7,6 +9,9 @@ import { useIsSignedIn } from '@/features/auth/session';
 export { ErrorScreen as ErrorBoundary } from '@/features/navigation/error-screen';
 
 export default function RootLayout() {
+  // The first screen mounts with this layout, after the fonts, the safe area and the initial URL.
+  useEffect(() => SplashScreen.hide(), []);
+
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <AccountProvider>
