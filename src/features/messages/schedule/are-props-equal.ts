@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
 
 /**
- * A comparator for `memo` that compares each prop by its entries. Time zone conversions are slow on
- * Hermes, so the schedule must not render on each keystroke in another field of its form.
+ * A comparator for `memo` that compares each prop by its entries. The schedule formats dozens of
+ * dates, so it must not render on each keystroke in another field of its form.
  */
 export function arePropsEqual(
   previous: Record<string, unknown>,
