@@ -1,4 +1,5 @@
-import { tv } from 'tailwind-variants';
+import { View } from 'react-native';
+import { tv, twMerge } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
@@ -6,19 +7,18 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const getButtonClasses = tv({
-  base: 'flex-row items-center justify-center',
+  base: 'grow flex-row items-center justify-center',
   variants: {
     variant: {
       primary: 'bg-primary',
       secondary: 'bg-elevated',
       accent: 'bg-accent-soft',
-      destructive: 'bg-danger-soft',
+      destructive: 'bg-elevated',
     },
     size: {
-      large: 'min-h-[54px] gap-2 rounded-2xl px-4 py-2',
-      pill: 'min-h-11 gap-1.5 rounded-full px-4 py-1',
+      large: 'min-h-[54px] gap-2 rounded-2xl px-5 py-2',
+      pill: 'min-h-9 gap-1.5 rounded-full px-3.5 py-1',
     },
-    isDisabled: { true: 'opacity-40' },
   },
 });
 
@@ -33,6 +33,7 @@ export type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof CONTENT_COLORS;
+  /** A pill is drawn 36 points high inside a 44-point touch target. */
   size?: 'large' | 'pill';
   icon?: IconName;
   isLoading?: boolean;
@@ -59,14 +60,16 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      className={getButtonClasses({ variant, size, isDisabled, className })}
+      className={twMerge(!isLarge && 'py-1', isDisabled && 'opacity-40', className)}
       {...props}
     >
-      {isLoading && <Spinner color={color} />}
-      {icon && !isLoading && <Icon name={icon} size={isLarge ? 20 : 16} color={color} />}
-      <Text variant={isLarge ? 'rowTitle' : 'label'} color={color} className="shrink text-center">
-        {label}
-      </Text>
+      <View className={getButtonClasses({ variant, size })}>
+        {isLoading && <Spinner color={color} />}
+        {icon && !isLoading && <Icon name={icon} size={isLarge ? 20 : 16} color={color} />}
+        <Text variant={isLarge ? 'rowTitle' : 'label'} color={color} className="shrink text-center">
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }

@@ -33,7 +33,7 @@ export function EmptyState({
       <Text color="muted" className="max-w-[280px] pt-2 text-center">
         {description}
       </Text>
-      {action && <Button className="mt-5 px-6" {...action} />}
+      {action && <Button className="mt-5" {...action} />}
     </View>
   );
 }

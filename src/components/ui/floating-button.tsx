@@ -1,4 +1,5 @@
 import { Icon } from './icon';
+import { useThemeColor } from './theme';
 import { Touchable } from './touchable';
 
 /** The bottom padding that keeps a list's last row clear of the button. */
@@ -9,7 +10,8 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="absolute right-5 bottom-4 size-[58px] items-center justify-center rounded-full bg-primary shadow-lg"
+      className="absolute right-5 bottom-4 size-[58px] items-center justify-center rounded-full bg-primary"
+      style={{ boxShadow: `0 8px 20px -6px ${useThemeColor('primary')}` }}
     >
       <Icon name="add" size={28} color="on-primary" />
     </Touchable>

@@ -1,44 +1,46 @@
-import { twMerge } from 'tailwind-variants';
+import { View } from 'react-native';
+import { twJoin, twMerge } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
 import type { TextColor } from './theme';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-type IconButtonProps = {
+export type IconButtonProps = Partial<TouchableProps> & {
   icon: IconName;
   label: string;
-  /** The value that the button changes, which a screen reader speaks after each press. */
-  valueText?: string;
   onPress: () => void;
   color?: TextColor;
   size?: number;
+  /** Draws a 36-point circle inside the 44-point touch target. */
+  isFilled?: boolean;
   isDisabled?: boolean;
-  className?: string;
 };
 
 export function IconButton({
   icon,
   label,
-  valueText,
-  onPress,
   color,
-  size = 24,
+  isFilled = false,
+  size = isFilled ? 18 : 24,
   isDisabled = false,
   className,
+  ...props
 }: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
-      accessibilityValue={{ text: valueText }}
       disabled={isDisabled}
-      onPress={onPress}
-      className={twMerge(
-        'size-11 items-center justify-center rounded-full',
-        isDisabled && 'opacity-30',
-        className,
-      )}
+      className={twMerge('size-11 p-1', isDisabled && 'opacity-30', className)}
+      {...props}
     >
-      <Icon name={icon} size={size} color={color} />
+      <View
+        className={twJoin(
+          'flex-1 items-center justify-center rounded-full',
+          isFilled && (color === 'accent' ? 'bg-accent-soft' : 'bg-elevated'),
+        )}
+      >
+        <Icon name={icon} size={size} color={color} />
+      </View>
     </Touchable>
   );
 }

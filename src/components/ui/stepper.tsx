@@ -1,7 +1,10 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from './icon-button';
+import { IconButton, type IconButtonProps } from './icon-button';
 import { Text } from './text';
+
+const REPEAT_INTERVAL_MS = 80;
 
 type StepperProps = {
   /** Completes the buttons' labels: "Increase <label>". */
@@ -16,25 +19,49 @@ type StepperProps = {
 export function Stepper({ label, value, valueText, min, max, onChange }: StepperProps) {
   return (
     <View className="flex-row items-center rounded-full bg-elevated">
-      <IconButton
+      <RepeatButton
         icon="remove"
-        size={18}
         label={`Decrease ${label}`}
-        valueText={valueText}
+        accessibilityValue={{ text: valueText }}
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
       <Text variant="label" className="-mx-2 min-w-8 text-center font-semibold">
         {valueText}
       </Text>
-      <IconButton
+      <RepeatButton
         icon="add"
-        size={18}
         label={`Increase ${label}`}
-        valueText={valueText}
+        accessibilityValue={{ text: valueText }}
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />
     </View>
+  );
+}
+
+/** Calls `onPress` repeatedly while it is held. */
+function RepeatButton(props: IconButtonProps) {
+  const [isHeld, setIsHeld] = useState(false);
+  const repeatPress = useEffectEvent(props.onPress);
+  if (isHeld && props.isDisabled) {
+    setIsHeld(false);
+  }
+
+  useEffect(() => {
+    if (!isHeld) {
+      return;
+    }
+    const timer = setInterval(() => repeatPress(), REPEAT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isHeld]);
+
+  return (
+    <IconButton
+      size={18}
+      onLongPress={() => setIsHeld(true)}
+      onPressOut={() => setIsHeld(false)}
+      {...props}
+    />
   );
 }

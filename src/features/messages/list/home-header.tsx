@@ -6,7 +6,7 @@ import { Button, IconButton, TabHeader } from '@/components/ui';
 import { SelfTaskSheet } from '../self-task/self-task-sheet';
 
 /** Below this width, at the default font scale, the title and the button's label don't both fit. */
-const MIN_LABELED_WIDTH = 360;
+const MIN_LABELED_WIDTH = 375;
 
 export function HomeHeader({ onSearchPress }: { onSearchPress: () => void }) {
   const [isSelfTaskOpen, setIsSelfTaskOpen] = useState(false);
@@ -20,22 +20,11 @@ export function HomeHeader({ onSearchPress }: { onSearchPress: () => void }) {
   return (
     <>
       <TabHeader title="Messages">
-        <IconButton
-          icon="search"
-          label="Search"
-          size={20}
-          className="bg-elevated"
-          onPress={onSearchPress}
-        />
+        <IconButton icon="search" label="Search" isFilled onPress={onSearchPress} />
         {width / fontScale >= MIN_LABELED_WIDTH ? (
           <Button variant="accent" size="pill" {...selfTaskButtonProps} />
         ) : (
-          <IconButton
-            color="accent"
-            size={20}
-            className="bg-accent-soft"
-            {...selfTaskButtonProps}
-          />
+          <IconButton color="accent" isFilled {...selfTaskButtonProps} />
         )}
       </TabHeader>
       <SelfTaskSheet isOpen={isSelfTaskOpen} onClose={() => setIsSelfTaskOpen(false)} />
