@@ -26,6 +26,14 @@ if (error) {
 // The iOS URL scheme is the OAuth client id with its dot-separated parts reversed.
 const iosUrlScheme = environment.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
 
+const buildSettings: BuildSettings = {
+  apiUrl: environment.EXPO_PUBLIC_API_URL,
+  googleClientIds: {
+    webClientId: environment.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+    iosClientId: environment.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Sendcue',
   slug: 'sendcue',
@@ -56,13 +64,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  extra: {
-    apiUrl: environment.EXPO_PUBLIC_API_URL,
-    googleClientIds: {
-      webClientId: environment.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
-      iosClientId: environment.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
-    },
-  } satisfies BuildSettings,
+  extra: { ...buildSettings },
   plugins: [
     ['expo-router', { sitemap: false }],
     // The app is in English, so it must not be mirrored on a phone set to a right-to-left language.
