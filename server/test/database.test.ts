@@ -65,6 +65,19 @@ describe('Database', () => {
   });
 });
 
+describe('the schema', () => {
+  // With few rows per user in its statistics, PostgreSQL prefers any index that starts with user_id.
+  it('leaves a foreign key check no index but the primary key', async () => {
+    const { rows } = await runWithConnection(testDatabaseUrl, (client) =>
+      client.query(`select distinct indexrelid::regclass::text as index_name
+        from pg_constraint join pg_index on indrelid = confrelid
+        where contype = 'f' and not indisprimary and indpred is null and indkey[0] = any(confkey)`),
+    );
+
+    expect(rows).toEqual([]);
+  });
+});
+
 describe('migrateDatabase', () => {
   it('succeeds in two processes at once', async ({ onTestFinished }) => {
     const databaseUrl = generateDatabaseUrl('sendcue_test');

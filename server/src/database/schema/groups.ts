@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from './columns.js';
 import { createUserIdColumn } from './users.js';
 
@@ -13,10 +13,8 @@ export const groups = pgTable(
     createdAt: createInstantColumn('created_at').notNull(),
     updatedAt: createInstantColumn('updated_at').notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.id] }),
-    index('groups_sort_idx').on(table.userId, table.sortKey, table.id),
-  ],
+  // No index on `sortKey`: a foreign key check could choose it and scan all of the user's groups.
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );
 
 export type GroupRow = typeof groups.$inferSelect;

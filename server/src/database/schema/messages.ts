@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import {
   date,
   index,
@@ -86,6 +86,12 @@ export function defineMessageLists({
       sortTime: sql`coalesce(${latestOccurrenceAt}, ${sendAt})`,
       isAscending: false,
     },
-    all: { condition: sql`true`, sortTime: sql`${createdAt}`, isAscending: false },
+    all: {
+      // Always true. It keeps foreign key checks off this index, in which each would scan all of
+      // the user's messages.
+      condition: inArray(state, messageStateEnum.enumValues).inlineParams(),
+      sortTime: sql`${createdAt}`,
+      isAscending: false,
+    },
   };
 }
