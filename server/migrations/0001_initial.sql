@@ -169,13 +169,12 @@ CREATE INDEX "deliveries_queued_idx" ON "deliveries" USING btree ("user_id","due
 CREATE INDEX "deliveries_lease_idx" ON "deliveries" USING btree ("lease_expires_at") WHERE lease_expires_at IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "deliveries_reference_idx" ON "deliveries" USING btree ("reference") WHERE reference IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "deliveries_failure_idx" ON "deliveries" USING btree ("user_id","message_id","occurrence_at") WHERE state = 'failed' AND error <> 'cancelled' AND acknowledged_at IS NULL;--> statement-breakpoint
-CREATE INDEX "groups_sort_idx" ON "groups" USING btree ("user_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "message_search_texts_trigram_idx" ON "message_search_texts" USING gin ("user_id","search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "messages_due_idx" ON "messages" USING btree ("next_run_at") WHERE "messages"."next_run_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_upcoming_idx" ON "messages" USING btree ("user_id",(case when "state" = 'sending' then "latest_occurrence_at" else "next_run_at" end),"id") WHERE "messages"."state" in ('scheduled', 'sending');--> statement-breakpoint
 CREATE INDEX "messages_sent_idx" ON "messages" USING btree ("user_id","latest_occurrence_at","id") WHERE "messages"."latest_occurrence_at" is not null and ("messages"."state" in ('sent', 'partial', 'scheduled') or ("messages"."state" = 'sending' and "messages"."repeat" <> 'none'));--> statement-breakpoint
 CREATE INDEX "messages_cancelled_or_failed_idx" ON "messages" USING btree ("user_id",coalesce("latest_occurrence_at", "send_at"),"id") WHERE "messages"."state" in ('cancelled', 'failed');--> statement-breakpoint
-CREATE INDEX "messages_all_idx" ON "messages" USING btree ("user_id","created_at","id") WHERE true;--> statement-breakpoint
+CREATE INDEX "messages_all_idx" ON "messages" USING btree ("user_id","created_at","id") WHERE "messages"."state" in ('scheduled', 'sending', 'sent', 'partial', 'failed', 'cancelled');--> statement-breakpoint
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "templates_sort_idx" ON "templates" USING btree ("user_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "users_claim_at_idx" ON "users" USING btree ((CASE WHEN next_send_at > next_due_at THEN next_send_at ELSE next_due_at END)) WHERE (CASE WHEN next_send_at > next_due_at THEN next_send_at ELSE next_due_at END) IS NOT NULL;--> statement-breakpoint

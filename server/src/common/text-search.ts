@@ -1,8 +1,7 @@
 import { and, like, or, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { MAX_SEARCH_LENGTH } from '../rules/limits.js';
 import { textSchema } from './schemas.js';
-
-const MAX_SEARCH_LENGTH = 200;
 
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 const SHORT_WORD_PATTERN = /^[\p{Cased_Letter}\p{Nd}]{1,2}$/u;

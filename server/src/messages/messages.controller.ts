@@ -10,7 +10,7 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { ApiCreatedResponse, ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
+import { ApiBody, ApiCreatedResponse, ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/auth.decorators.js';
 import { type WriteStamp, writeStampSchema } from '../common/last-write-wins.js';
 import type { Page } from '../common/pagination.js';
@@ -93,6 +93,7 @@ export class MessagesController {
 
   @Post(':id/cancel')
   @HttpCode(HttpStatus.OK)
+  @ApiBody({ required: false })
   @ApiOkResponse({ standardSchema: messageSchema })
   cancelMessage(
     @CurrentUser() user: UserRow,

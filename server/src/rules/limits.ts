@@ -5,6 +5,7 @@ export const MAX_TASK_TITLE_LENGTH = 120;
 /** Applies to the recipients of a message and to the members of a group. */
 export const MAX_RECIPIENT_COUNT = 200;
 export const MAX_RECENT_COUNT = 20;
+export const MAX_SEARCH_LENGTH = 200;
 
 /** Minimum interval between saving a message and its `sendAt`. */
 export const MIN_SCHEDULE_LEAD_MS = 120_000;
