@@ -1,7 +1,7 @@
 import { getCountryData } from 'countries-list';
 import { type CountryCode, getCountries, getCountryCallingCode } from 'libphonenumber-js/max';
 
-import { normalizeSearchText } from './text';
+import { compareStrings, normalizeSearchText } from './text';
 
 type Country = { region: CountryCode; name: string; callingCode: string };
 
@@ -27,6 +27,6 @@ export function searchCountries(query: string, selectedRegion: CountryCode): Cou
     .sort(
       (left, right) =>
         Number(right.region === selectedRegion) - Number(left.region === selectedRegion) ||
-        (left.name < right.name ? -1 : 1),
+        compareStrings(left.name, right.name),
     );
 }

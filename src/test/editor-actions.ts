@@ -6,20 +6,12 @@ import type { User } from '@/lib/api/types';
 
 import { createApiStub, type StubHandler } from './api-stub';
 import { buildMessage, buildTemplate } from './factories';
-import { pressButton } from './press-button';
 import { renderWithProviders } from './render';
+import { fillField, pressButton } from './user-actions';
 
 // A test imports this module before the screen under test, so that the screen gets these mocks.
-jest.mock('expo-router', () => ({
-  router: { back: jest.fn(), navigate: jest.fn(), canGoBack: () => true },
-  useLocalSearchParams: jest.fn(),
-  useNavigation: () => ({ isFocused: () => true }),
-}));
-jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
-jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: 'America/Los_Angeles', uses24hourClock: false }],
-  getLocales: () => [{ regionCode: 'US' }],
-}));
+jest.mock('expo-router', () => jest.requireActual('./router-mock'));
+jest.mock('expo-router/react-navigation', () => jest.requireActual('./router-mock'));
 
 export { router as routerMock } from 'expo-router';
 
@@ -56,9 +48,7 @@ export async function selectOption(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('radio', { name }));
 }
 
-export async function fillField(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
+export { fillField };
 
 export async function pickSendTime(instant: string) {
   await pressButton(/^Send, /);

@@ -6,5 +6,8 @@ export const router = {
   canGoBack: () => true,
 };
 export const useLocalSearchParams = jest.fn();
-export const useNavigation = () => ({ isFocused: () => true });
+export const navigation = { isFocused: jest.fn(() => true) };
+export const useNavigation = () => navigation;
+export const useIsFocused = jest.fn(() => true);
+export const useFocusEffect = jest.fn();
 export const usePreventRemove = jest.fn();

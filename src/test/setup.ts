@@ -17,6 +17,10 @@ jest.mock(
 );
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'America/Los_Angeles', uses24hourClock: false }],
+  getLocales: () => [{ regionCode: 'US' }],
+}));
 
 // FlashList renders no rows without native layout measurements.
 jest.mock('@shopify/flash-list', () => ({

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { createAccountStorage } from '@/features/sync/account-storage';
 import { countChangedRecords } from '@/features/sync/hooks';
-import { createQueueStore } from '@/features/sync/queue-store';
+import { createQueueStore } from '@/features/sync/queue/queue-store';
 import { useServices } from '@/lib/services';
 
 import type { SessionStore } from './session-store';

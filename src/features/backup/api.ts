@@ -1,7 +1,7 @@
 import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { USER_QUERY_KEY } from '@/features/profile/api';
-import { TRANSIENT_QUERY_OPTIONS } from '@/features/sync/cache-persistence';
+import { TRANSIENT_QUERY_OPTIONS } from '@/features/sync/cache/cache-persistence';
 import { LONG_REQUEST_TIMEOUT_MS, useApiClient } from '@/lib/api/client';
 import { listAllContacts } from '@/lib/contacts-service';
 import { useServices } from '@/lib/services';

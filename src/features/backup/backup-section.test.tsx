@@ -5,16 +5,12 @@ import { buildErrorReply, createApiStub, NETWORK_ERROR_REPLY } from '@/test/api-
 import { buildBackupResult, buildBackupRun, SPREADSHEET_URL } from '@/test/backup-factories';
 import { buildUser } from '@/test/factories';
 import { buildDeviceContact, createFakeContactsService } from '@/test/fake-contacts-service';
-import { pressButton } from '@/test/press-button';
 import { renderWithProviders } from '@/test/render';
+import { pressButton } from '@/test/user-actions';
 
 import { BackupSection } from './backup-section';
 
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
-jest.mock('@/lib/locale', () => ({
-  ...jest.requireActual('@/lib/locale'),
-  isDeviceClock24Hour: () => false,
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 jest.useFakeTimers({ now: new Date('2027-01-08T18:00Z') });
 
 describe('status', () => {

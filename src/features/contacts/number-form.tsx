@@ -4,13 +4,14 @@ import { z } from 'zod';
 
 import { PhoneField, TextField } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
+import { sanitizeName } from '@/lib/names';
 import { phoneInputSchema } from '@/lib/phone-numbers';
 import { MAX_NAME_LENGTH } from '@rules/limits';
 
-import { type Person, sanitizePersonName } from './person';
+import type { Person } from './person';
 
 const numberFormSchema = z.object({
-  name: z.string().transform(sanitizePersonName),
+  name: z.string().transform(sanitizeName),
   phone: phoneInputSchema,
 });
 

@@ -1,16 +1,4 @@
-import { diffPeople, sanitizePersonName } from './person';
-
-describe('sanitizePersonName', () => {
-  it.each([
-    ['collapses whitespace', '  Amara \n Obi ', 'Amara Obi'],
-    ['replaces control characters', 'Amara\0Obi', 'Amara Obi'],
-    ['keeps an emoji', '🔧 Mike', '🔧 Mike'],
-    ['truncates to 60 code units', 'a'.repeat(61), 'a'.repeat(60)],
-    ['drops an emoji that truncation would split', `${'a'.repeat(59)}🔧`, 'a'.repeat(59)],
-  ])('%s', (_, name, expectedName) => {
-    expect(sanitizePersonName(name)).toBe(expectedName);
-  });
-});
+import { diffPeople } from './person';
 
 describe('diffPeople', () => {
   const amara = { name: 'Amara', phoneE164: '+14155550164' };

@@ -1,16 +1,8 @@
-import { MAX_NAME_LENGTH } from '@rules/limits';
-
 /** A recipient or group member. `name` is empty when it is unknown. */
 export type Person = { name: string; phoneE164: string };
 
-/** Returns a single-line name that the API accepts. Truncation never splits a surrogate pair. */
-export function sanitizePersonName(name: string): string {
-  return name
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .slice(0, MAX_NAME_LENGTH)
-    .replace(/\p{Cs}/gu, '')
-    .trim();
+export function hasPhoneNumber(people: Person[], phoneE164: string): boolean {
+  return people.some((person) => person.phoneE164 === phoneE164);
 }
 
 /** Compares two lists of people by number. */

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { messageKeys } from '@/features/messages/api/keys';
 import { defineCollection, useCollection, useCollectionRecord } from '@/features/sync/collection';
-import { useCreateRecord, useRemoveRecord, useUpdateRecord } from '@/features/sync/write-hooks';
+import { useCreateRecord, useUpdateRecord } from '@/features/sync/write-hooks';
 import { useApiClient } from '@/lib/api/client';
 import type { GroupChangeRequest, GroupChangeResult, GroupUsage } from '@/lib/api/types';
 
@@ -32,7 +32,6 @@ export const useGroups = () => useCollection(groupCollection);
 export const useGroup = (id: string | undefined) => useCollectionRecord(groupCollection, id);
 export const useCreateGroup = () => useCreateRecord('group');
 export const useUpdateGroup = () => useUpdateRecord('group');
-export const useDeleteGroup = () => useRemoveRecord('group', 'delete');
 
 /** A mutation, because the count is read once after a save and must not come from the cache. */
 export function useFetchGroupUsage() {

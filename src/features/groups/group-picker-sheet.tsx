@@ -11,7 +11,7 @@ import {
   type SheetControlProps,
 } from '@/components/ui';
 import type { Group } from '@/lib/api/types';
-import { normalizeSearchText } from '@/lib/text';
+import { containsSearchWords, normalizeSearchText } from '@/lib/text';
 
 import { useGroups } from './api';
 import { formatMemberCount } from './group-text';
@@ -84,6 +84,5 @@ export function GroupPickerSheet({ isOpen, onClose, onSelect }: GroupPickerSheet
 }
 
 function searchGroups(groups: Group[], query: string): Group[] {
-  const searchText = normalizeSearchText(query);
-  return groups.filter((group) => normalizeSearchText(group.name).includes(searchText));
+  return groups.filter((group) => containsSearchWords(normalizeSearchText(group.name), query));
 }

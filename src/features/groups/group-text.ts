@@ -1,9 +1,9 @@
-import { formatCount } from '@/lib/text';
+import { formatPersonCount } from '@/lib/text';
 
 const LISTED_NAME_COUNT = 5;
 
 export function formatMemberCount(memberCount: number): string {
-  return memberCount === 0 ? 'No members yet' : formatCount(memberCount, 'person', 'people');
+  return memberCount === 0 ? 'No members yet' : formatPersonCount(memberCount);
 }
 
 /** Returns "Amara, Daniel and Lena". A long list ends in a count: "… and 12 more". */

@@ -7,14 +7,13 @@ import { useApiClient } from '@/lib/api/client';
 import { RequestError } from '@/lib/api/errors';
 import { type QueryState, toQueryState } from '@/lib/api/query-state';
 import type { Page } from '@/lib/api/types';
-import { normalizeSearchText } from '@/lib/text';
+import { normalizeSearchText, compareStrings } from '@/lib/text';
 
-import { applyPendingMutations } from './apply-pending-mutations';
+import { cancelOutdatedFetch, createRecordSharer, updateQueryData } from './cache/query-client';
 import { usePendingMutations } from './hooks';
-import { cancelOutdatedFetch, createRecordSharer, updateQueryData } from './query-client';
-import { compareStrings } from './record-matching';
+import { applyPendingMutations } from './queue/apply-pending-mutations';
+import { useLocalRecord } from './queue/use-local-record';
 import type { Local, RecordOf, Resource } from './types';
-import { useLocalRecord } from './use-local-record';
 
 const PAGE_SIZE = 200;
 

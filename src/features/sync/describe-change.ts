@@ -2,8 +2,9 @@ import type { Href } from 'expo-router';
 
 import { getErrorMessage, ResponseError } from '@/lib/api/errors';
 import type { ApiError } from '@/lib/api/types';
+import { ellipsizeText } from '@/lib/text';
 
-import { getSendAt, isRemoval } from './queue-rules';
+import { getSendAt, isRemoval } from './queue/queue-rules';
 import type { CachedMessage, PendingChange } from './types';
 
 type ChangeDescription = {
@@ -155,8 +156,7 @@ function quoteNewerText({ snapshot, input }: PendingChange): string {
   if (!newerText || !ownText || newerText === ownText) {
     return '';
   }
-  const quote = Array.from(newerText).slice(0, MAX_QUOTE_LENGTH).join('');
-  return `\nNewer version: “${quote}${quote === newerText ? '' : '…'}”`;
+  return `\nNewer version: “${ellipsizeText(newerText, MAX_QUOTE_LENGTH)}”`;
 }
 
 function getMessageSnapshot({ snapshot }: PendingChange): CachedMessage | null {

@@ -3,7 +3,7 @@ import { createContext, use, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { MutationQueue } from './mutation-queue';
+import type { MutationQueue } from './queue/mutation-queue';
 import type { QueuedMutation, ResourceName } from './types';
 
 export const MutationQueueContext = createContext<MutationQueue | null>(null);

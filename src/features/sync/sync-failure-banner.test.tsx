@@ -1,13 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildErrorReply } from '@/test/api-stub';
 import { buildMutation } from '@/test/sync/factories';
 import { renderWithQueue } from '@/test/sync/render-with-queue';
+import { pressButton } from '@/test/user-actions';
 
 import { SyncFailureBanner } from './sync-failure-banner';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 
 const refusal = buildErrorReply(409, 'stale_write').body;
 
@@ -18,7 +19,7 @@ it('counts the refused changes and opens the first', async () => {
     buildMutation({ recordId: 'second', refusal }),
   ]);
 
-  await userEvent.press(screen.getByRole('button', { name: /^2 changes didn’t sync/ }));
+  await pressButton(/^2 changes didn’t sync/);
 
   expect(router.push).toHaveBeenCalledWith('/messages/first');
 });

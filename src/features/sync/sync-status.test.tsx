@@ -1,17 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildErrorReply } from '@/test/api-stub';
 import { buildInstant, buildMessage, DAY_MS } from '@/test/factories';
 import { buildMutation } from '@/test/sync/factories';
 import { renderWithQueue } from '@/test/sync/render-with-queue';
+import { pressButton } from '@/test/user-actions';
 
 import { usePendingMutations } from './hooks';
 import { SyncStatus } from './sync-status';
 
-jest.mock('expo-router', () => ({
-  router: { push: jest.fn(), back: jest.fn(), canGoBack: () => true },
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 
 const STALE_WRITE = buildErrorReply(409, 'stale_write').body;
 const PASSED_TIME = buildErrorReply(400, 'validation_failed', [
@@ -21,8 +20,6 @@ const PASSED_TIME = buildErrorReply(400, 'validation_failed', [
 function QueueStatus({ variant = 'detail' }: { variant?: 'row' | 'detail' | 'form' }) {
   return <SyncStatus change={usePendingMutations()[0]} variant={variant} />;
 }
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 it.each([
   [{ action: 'create' }, 'Pending sync', 'Not scheduled yet'],

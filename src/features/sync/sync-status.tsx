@@ -10,7 +10,7 @@ import { useCurrentTime } from '@/lib/use-current-time';
 
 import { describeChange } from './describe-change';
 import { useMutationQueue } from './hooks';
-import { isRemoval } from './queue-rules';
+import { isRemoval } from './queue/queue-rules';
 import type { PendingChange } from './types';
 
 const PENDING_BADGE = { label: 'Pending sync', tone: 'warning', icon: 'sync-outline' } as const;

@@ -43,8 +43,8 @@ export const ERROR_MESSAGES: Partial<Record<string, string>> = {
   service_unavailable: 'Sendcue isn’t responding. Try again in a moment.',
 } satisfies Record<RequestErrorCode, string>;
 
-/** Keyed by code, or by `<field>.<code>` where one field needs its own words. */
-export const FIELD_ERROR_MESSAGES: Partial<Record<string, string>> = {
+/** Used by form schemas too. Keyed by code, or by `<field>.<code>` for a field-specific text. */
+export const FIELD_ERROR_MESSAGES = {
   ...PHONE_ERROR_MESSAGES,
   required: 'This can’t be empty.',
   invalid: 'This isn’t valid.',
@@ -52,8 +52,8 @@ export const FIELD_ERROR_MESSAGES: Partial<Record<string, string>> = {
   out_of_range: 'This is outside the allowed range.',
   too_many: `Choose ${MAX_RECIPIENT_COUNT} people or fewer.`,
   send_at_too_soon: 'Pick a time at least 2 minutes from now.',
-  send_at_passed: 'That time has passed. Pick a new time.',
-  repeat_until_before_send_at: 'Pick an end date on or after the next send.',
+  send_at_passed: 'This time has passed. Pick a new one.',
+  repeat_until_before_send_at: 'This ends before the first text. Pick a later end date.',
   placeholder_field_missing: 'Add a task title, or remove {task} from the text.',
   'deadline.placeholder_field_missing': 'Add a deadline, or remove {deadline} from the text.',
   'body.too_long': `Use ${MAX_BODY_LENGTH.toLocaleString('en-US')} characters or fewer.`,

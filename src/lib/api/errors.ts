@@ -32,12 +32,14 @@ export function getFieldErrors(error: unknown): Partial<Record<string, string>> 
   const messages: Partial<Record<string, string>> = {};
   for (const { field: path, code } of fieldErrors) {
     const [field = path] = path.split('.');
-    messages[field] ??=
-      FIELD_ERROR_MESSAGES[`${field}.${code}`] ??
-      FIELD_ERROR_MESSAGES[code] ??
-      FIELD_ERROR_MESSAGES.invalid;
+    messages[field] ??= getFieldErrorMessage(field, code);
   }
   return messages;
+}
+
+function getFieldErrorMessage(field: string, code: string): string {
+  const messages: Partial<Record<string, string>> = FIELD_ERROR_MESSAGES;
+  return messages[`${field}.${code}`] ?? messages[code] ?? FIELD_ERROR_MESSAGES.invalid;
 }
 
 /** Returns a sentence in the user's words, also for a code that a newer server added. */

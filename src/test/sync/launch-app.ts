@@ -6,6 +6,7 @@ import * as groupApi from '@/features/groups/api';
 import * as messageApi from '@/features/messages/api';
 import { useUpdateProfile, useUserQuery } from '@/features/profile/api';
 import { useIsOnline, usePendingChangeCount } from '@/features/sync/hooks';
+import { useRemoveRecord } from '@/features/sync/write-hooks';
 import * as templateApi from '@/features/templates/api';
 import type { AppServices } from '@/lib/services';
 
@@ -33,7 +34,7 @@ function useDataLayer({ messageId, search }: View) {
       deleteMessage: messageApi.useDeleteMessage().mutateAsync,
       resendMessage: messageApi.useResendMessage().mutateAsync,
       createGroup: groupApi.useCreateGroup().mutateAsync,
-      deleteGroup: groupApi.useDeleteGroup().mutateAsync,
+      deleteGroup: useRemoveRecord('group', 'delete').mutateAsync,
       createTemplate: templateApi.useCreateTemplate().mutateAsync,
       updateTemplate: templateApi.useUpdateTemplate().mutateAsync,
       updateProfile: useUpdateProfile().mutateAsync,

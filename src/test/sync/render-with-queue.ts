@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { createAccountStorage } from '@/features/sync/account-storage';
-import { createQueueStore } from '@/features/sync/queue-store';
+import { createQueueStore } from '@/features/sync/queue/queue-store';
 import type { QueuedMutation } from '@/features/sync/types';
 
 import { createApiStub } from '../api-stub';

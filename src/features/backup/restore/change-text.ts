@@ -6,7 +6,7 @@ import { REPEAT_LABELS } from '@/features/messages/schedule/repeat-labels';
 import type { MessageState, Repeat } from '@/lib/api/types';
 import type { DateFormatter } from '@/lib/dates';
 import { formatPhoneNumber } from '@/lib/phone-numbers';
-import { formatCount } from '@/lib/text';
+import { formatPersonCount } from '@/lib/text';
 
 import type { FieldChange, RestoreChange, RestoreWarning, SheetColumn } from '../types';
 import { trimCommonWords } from './trim-common-words';
@@ -141,6 +141,6 @@ function formatSchedule(
   { nextRunAt, repeat, recipientCount }: NonNullable<RestoreChange['schedule']>,
   formatter: DateFormatter,
 ): string {
-  const text = `${formatDayAndTime(nextRunAt, formatter)}, to ${formatCount(recipientCount, 'person', 'people')}`;
+  const text = `${formatDayAndTime(nextRunAt, formatter)}, to ${formatPersonCount(recipientCount)}`;
   return repeat === 'none' ? text : `${text} · ${REPEAT_LABELS[repeat]}`;
 }

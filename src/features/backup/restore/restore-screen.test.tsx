@@ -8,17 +8,13 @@ import {
   buildRestoreChange,
   buildRestorePreview,
 } from '@/test/backup-factories';
-import { pressButton } from '@/test/press-button';
 import { renderWithProviders } from '@/test/render';
+import { pressButton } from '@/test/user-actions';
 
 import type { FieldChange } from '../types';
 import { RestoreScreen } from './restore-screen';
 
-jest.mock('expo-router', () => ({ router: { back: jest.fn(), canGoBack: () => true } }));
-jest.mock('@/lib/locale', () => ({
-  ...jest.requireActual('@/lib/locale'),
-  isDeviceClock24Hour: () => false,
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 jest.useFakeTimers({ now: new Date('2027-01-08T18:00Z') });
 
 async function renderPreview(reply: StubHandler) {

@@ -1,10 +1,9 @@
 import { type CountryCode, parseDigits } from 'libphonenumber-js/max';
 
 import type { DeviceContact } from '@/lib/contacts-service';
+import { sanitizeName } from '@/lib/names';
+import { normalizeSearchText } from '@/lib/text';
 import { normalizePhoneNumber, type PhoneNumberResult } from '@rules/phone-number';
-
-import { sanitizePersonName } from '../person';
-import { normalizeContactName } from './normalize-contact-name';
 
 /** One number of one contact. */
 export type ContactEntry = {
@@ -25,8 +24,8 @@ const MISSING_PHONE = { label: '', number: '' };
 export function buildContactEntries(contact: DeviceContact, region: CountryCode): ContactEntry[] {
   // Android names a nameless contact after its number.
   const isNameless = contact.phones.some(({ number }) => number === contact.name);
-  const name = isNameless ? '' : sanitizePersonName(contact.name);
-  const searchName = isNameless ? '' : normalizeContactName(contact.name);
+  const name = isNameless ? '' : sanitizeName(contact.name);
+  const searchName = isNameless ? '' : normalizeSearchText(contact.name);
   const sortKey = searchName.replace(/^[^\p{L}\p{N}]+/u, '');
   const phones = contact.phones.length === 0 && name !== '' ? [MISSING_PHONE] : contact.phones;
 

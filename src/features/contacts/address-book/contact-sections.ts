@@ -1,4 +1,4 @@
-import { compareStrings } from '@/features/sync/record-matching';
+import { compareStrings } from '@/lib/text';
 
 import type { ContactEntry } from './contact-entries';
 

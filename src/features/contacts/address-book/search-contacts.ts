@@ -1,8 +1,9 @@
 import { AsYouType, type CountryCode, parseDigits } from 'libphonenumber-js/max';
 
+import { normalizeSearchText } from '@/lib/text';
+
 import type { ContactEntry } from './contact-entries';
 import type { ContactSection } from './contact-sections';
-import { normalizeContactName } from './normalize-contact-name';
 
 /** A section title or an entry. */
 export type ContactListItem = string | ContactEntry;
@@ -47,7 +48,7 @@ export function searchContacts(
 }
 
 function createMatcher(query: string, region: CountryCode): (entry: ContactEntry) => boolean {
-  const text = normalizeContactName(query);
+  const text = normalizeSearchText(query);
 
   if (BLANK_QUERY_PATTERN.test(text)) {
     // Mail accounts add many contacts without a number, so only a search lists them.

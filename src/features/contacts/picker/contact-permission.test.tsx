@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 
 import type { ContactsPermission } from '@/lib/contacts-service';
 import { buildDeviceContact, createFakeContactsService } from '@/test/fake-contacts-service';
-import { pressButton } from '@/test/press-button';
 import { renderContactPicker } from '@/test/render-contact-picker';
+import { pressButton } from '@/test/user-actions';
 
 jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));

@@ -2,8 +2,8 @@ import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/rea
 import { router } from 'expo-router';
 
 import { buildDeviceContact, createFakeContactsService } from '@/test/fake-contacts-service';
-import { pressButton } from '@/test/press-button';
 import { renderContactPicker } from '@/test/render-contact-picker';
+import { pressButton } from '@/test/user-actions';
 
 import type { Person } from '../person';
 import { pickContacts } from '../pick-contacts';

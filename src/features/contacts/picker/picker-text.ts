@@ -1,7 +1,7 @@
 import type { CountryCode } from 'libphonenumber-js/max';
 
 import { formatPhoneNumber } from '@/lib/phone-numbers';
-import { formatCount } from '@/lib/text';
+import { formatPersonCount } from '@/lib/text';
 import { MAX_RECIPIENT_COUNT } from '@rules/limits';
 import type { PhoneNumberError } from '@rules/phone-number';
 
@@ -57,9 +57,9 @@ export function formatConfirmLabel(addedCount: number, removedCount: number): st
     return `Add ${addedCount}, remove ${removedCount}`;
   }
   if (removedCount > 0) {
-    return `Remove ${formatCount(removedCount, 'person', 'people')}`;
+    return `Remove ${formatPersonCount(removedCount)}`;
   }
-  return addedCount > 0 ? `Add ${formatCount(addedCount, 'person', 'people')}` : 'Done';
+  return addedCount > 0 ? `Add ${formatPersonCount(addedCount)}` : 'Done';
 }
 
 function formatPhoneLabel(label: string): string {

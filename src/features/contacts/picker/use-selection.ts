@@ -4,7 +4,7 @@ import { showWarningToast } from '@/components/ui';
 import { MAX_RECIPIENT_COUNT } from '@rules/limits';
 import { mergeByPhoneNumber } from '@rules/phone-number';
 
-import { diffPeople, excludePeople, type Person } from '../person';
+import { diffPeople, excludePeople, hasPhoneNumber, type Person } from '../person';
 import { SELECTION_LIMIT_MESSAGE } from './picker-text';
 
 export type Selection = ReturnType<typeof useSelection>;
@@ -13,10 +13,7 @@ export type Selection = ReturnType<typeof useSelection>;
 export function useSelection(initialPeople: Person[]) {
   const [people, setPeople] = useState(initialPeople);
   const isFull = people.length >= MAX_RECIPIENT_COUNT;
-
-  function isSelected(phoneE164: string): boolean {
-    return people.some((person) => person.phoneE164 === phoneE164);
-  }
+  const isSelected = (phoneE164: string) => hasPhoneNumber(people, phoneE164);
 
   function addPerson(person: Person) {
     if (isFull && !isSelected(person.phoneE164)) {

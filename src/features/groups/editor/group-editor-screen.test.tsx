@@ -5,8 +5,8 @@ import { AccessibilityInfo } from 'react-native';
 import { pickContacts } from '@/features/contacts/pick-contacts';
 import { buildErrorReply, createApiStub } from '@/test/api-stub';
 import { buildGroup, buildMember, buildPage } from '@/test/factories';
-import { pressButton } from '@/test/press-button';
 import { renderWithProviders } from '@/test/render';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { EditGroupScreen, NewGroupScreen } from './group-editor-screen';
 
@@ -39,10 +39,6 @@ function renderExistingGroup({ members = [AMARA, DANIEL], messageCount = 0 } = {
   api.on(UPDATE_MESSAGES_ROUTE, { updatedCount: messageCount, skipped: [] });
   jest.mocked(useLocalSearchParams).mockReturnValue({ id: group.id });
   return renderWithProviders(<EditGroupScreen />, { api });
-}
-
-async function fillField(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 async function saveWithoutDaniel() {

@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { excludePeople, type Person } from '@/features/contacts/person';
 import { PersonRow } from '@/features/contacts/person-row';
+import { DeleteRecordButton } from '@/features/sync/delete-record-button';
 import { OfflineBanner } from '@/features/sync/offline-banner';
 import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
@@ -20,7 +21,6 @@ import type { Group } from '@/lib/api/types';
 import { MAX_NAME_LENGTH } from '@rules/limits';
 
 import { AddMembersSection } from './add-members-section';
-import { DeleteGroupButton } from './delete-group-button';
 import { sortMembers } from './sort-members';
 import { UpdateMessagesSheet } from './update-messages-sheet';
 import { useGroupForm } from './use-group-form';
@@ -43,7 +43,17 @@ export function GroupForm({ group }: { group?: Local<Group> }) {
       <StackHeader
         isModal
         title={group ? 'Edit group' : 'New group'}
-        action={group && <DeleteGroupButton group={group} onDeleted={form.closeForm} />}
+        action={
+          group && (
+            <DeleteRecordButton
+              resource="group"
+              id={group.id}
+              name={group.name}
+              description="Messages that are already scheduled keep their recipients and will still go out. Your contacts aren’t changed."
+              onDeleted={form.closeForm}
+            />
+          )
+        }
       />
       <List
         ref={listRef}

@@ -1,6 +1,5 @@
-import { normalizeContactName } from '@/features/contacts/address-book/normalize-contact-name';
 import type { Person } from '@/features/contacts/person';
-import { compareStrings } from '@/features/sync/record-matching';
+import { normalizeSearchText, compareStrings } from '@/lib/text';
 
 /** Orders by name, with unsaved members first so that an addition to a long list is visible. */
 export function sortMembers(members: Person[], savedMembers: Person[] = []): Person[] {
@@ -10,7 +9,7 @@ export function sortMembers(members: Person[], savedMembers: Person[] = []): Per
     .map((member) => ({
       member,
       isSaved: savedPhones.has(member.phoneE164),
-      sortKey: normalizeContactName(member.name),
+      sortKey: normalizeSearchText(member.name),
     }))
     .sort(
       (left, right) =>

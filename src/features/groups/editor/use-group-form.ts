@@ -4,17 +4,14 @@ import { z } from 'zod';
 import { showWarningToast, showSuccessToast, useDiscardGuard } from '@/components/ui';
 import { diffPeople, type Person } from '@/features/contacts/person';
 import type { Group } from '@/lib/api/types';
+import { createNameSchema } from '@/lib/names';
 import { useDraftForm } from '@/lib/use-draft-form';
-import { MAX_NAME_LENGTH, MAX_RECIPIENT_COUNT } from '@rules/limits';
+import { MAX_RECIPIENT_COUNT } from '@rules/limits';
 
 import { useCreateGroup, useFetchGroupUsage, useUpdateGroup } from '../api';
 
 const groupSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Give the group a name.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+  name: createNameSchema('Give the group a name.'),
   members: z
     .array(z.object({ name: z.string(), phoneE164: z.string() }))
     .max(MAX_RECIPIENT_COUNT, `A group holds up to ${MAX_RECIPIENT_COUNT} people.`),

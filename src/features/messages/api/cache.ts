@@ -1,7 +1,11 @@
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
-import { STORED_PAGE_COUNT, truncatePages } from '@/features/sync/cache-persistence';
-import { cancelOutdatedFetch, deferRefetch, updateQueryData } from '@/features/sync/query-client';
+import { STORED_PAGE_COUNT, truncatePages } from '@/features/sync/cache/cache-persistence';
+import {
+  cancelOutdatedFetch,
+  deferRefetch,
+  updateQueryData,
+} from '@/features/sync/cache/query-client';
 import type { CachedMessage } from '@/features/sync/types';
 import type { Message, MessageSummary } from '@/lib/api/types';
 

@@ -1,11 +1,10 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 
-import { createRecordSharer } from '@/features/sync/query-client';
-import { compareStrings, containsSearchWords } from '@/features/sync/record-matching';
+import { createRecordSharer } from '@/features/sync/cache/query-client';
 import type { CachedMessage, Local } from '@/features/sync/types';
 import type { MessageFilter, MessageSummary, Page } from '@/lib/api/types';
-import { normalizeSearchText } from '@/lib/text';
+import { compareStrings, containsSearchWords, normalizeSearchText } from '@/lib/text';
 
 import type { ListParams } from './keys';
 import { hasUnsentTexts } from './local-message';

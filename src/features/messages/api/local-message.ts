@@ -1,4 +1,4 @@
-import { isRemoval } from '@/features/sync/queue-rules';
+import { isRemoval } from '@/features/sync/queue/queue-rules';
 import type { CachedMessage, Local, QueuedMutation, Write } from '@/features/sync/types';
 import type { Message, MessageInput, MessageSummary, RecentContact } from '@/lib/api/types';
 import { MAX_RECENT_COUNT } from '@rules/limits';

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { refetchInvalidatedQueries } from '@/features/sync/query-client';
+import { refetchInvalidatedQueries } from '@/features/sync/cache/query-client';
 import { useCreateRecord, useRemoveRecord, useUpdateRecord } from '@/features/sync/write-hooks';
 import { useApiClient } from '@/lib/api/client';
 import { ResponseError } from '@/lib/api/errors';

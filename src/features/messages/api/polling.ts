@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
-import { TRANSIENT_QUERY_OPTIONS } from '@/features/sync/cache-persistence';
-import { updateQueryData } from '@/features/sync/query-client';
+import { TRANSIENT_QUERY_OPTIONS } from '@/features/sync/cache/cache-persistence';
+import { updateQueryData } from '@/features/sync/cache/query-client';
 import type { Clients } from '@/features/sync/types';
 import type { ServerClock } from '@/lib/api/server-clock';
 import type { Message, MessageSummary } from '@/lib/api/types';

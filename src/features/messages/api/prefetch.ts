@@ -1,4 +1,4 @@
-import { STORED_PAGE_COUNT, truncatePages } from '@/features/sync/cache-persistence';
+import { STORED_PAGE_COUNT, truncatePages } from '@/features/sync/cache/cache-persistence';
 import type { Clients } from '@/features/sync/types';
 
 import { getCachedDetail, getCachedList } from './cache';

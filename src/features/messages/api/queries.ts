@@ -2,10 +2,10 @@ import { useInfiniteQuery, useIsRestoring, useQuery, useQueryClient } from '@tan
 import { useEffect, useMemo } from 'react';
 
 import { USER_QUERY_KEY } from '@/features/profile/api';
-import { applyPendingMutations } from '@/features/sync/apply-pending-mutations';
 import { useIsOnline, usePendingMutations } from '@/features/sync/hooks';
+import { applyPendingMutations } from '@/features/sync/queue/apply-pending-mutations';
+import { useLocalRecord } from '@/features/sync/queue/use-local-record';
 import type { Local } from '@/features/sync/types';
-import { useLocalRecord } from '@/features/sync/use-local-record';
 import { useApiClient } from '@/lib/api/client';
 import { getErrorCode } from '@/lib/api/errors';
 import {

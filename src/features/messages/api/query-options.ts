@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { TRANSIENT_QUERY_OPTIONS } from '@/features/sync/cache-persistence';
+import { TRANSIENT_QUERY_OPTIONS } from '@/features/sync/cache/cache-persistence';
 import type { Clients } from '@/features/sync/types';
 import type {
   FailureList,

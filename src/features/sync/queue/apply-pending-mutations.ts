@@ -1,5 +1,5 @@
 import { isRemoval } from './queue-rules';
-import type { Local, QueuedMutation, RecordOf, Resource, ResourceName } from './types';
+import type { Local, QueuedMutation, RecordOf, Resource, ResourceName } from '../types';
 
 /**
  * Returns `records` as the user left them. A record without mutations keeps its object identity,

@@ -1,7 +1,7 @@
 import { ResponseError } from '@/lib/api/errors';
 import type { ApiError } from '@/lib/api/types';
 
-import type { QueuedMutation, Write } from './types';
+import type { QueuedMutation, Write } from '../types';
 
 /** A 401 ends the session, so its retry happens after the next sign-in. */
 const RETRYABLE_STATUS_CODES = [401, 408, 429];

@@ -7,7 +7,7 @@ import type {
 
 import { getErrorCode } from '@/lib/api/errors';
 
-import type { AccountStorage } from './account-storage';
+import type { AccountStorage } from '../account-storage';
 
 /** Change this when the shape of cached data changes. It discards the cache, never the queue. */
 const CACHE_VERSION = '1';

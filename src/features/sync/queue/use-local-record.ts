@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { applyPendingMutations } from './apply-pending-mutations';
-import { useMutationQueue, usePendingMutations } from './hooks';
-import type { Local, RecordOf, Resource, ResourceName } from './types';
+import { useMutationQueue, usePendingMutations } from '../hooks';
+import type { Local, RecordOf, Resource, ResourceName } from '../types';
 
 /**
  * Returns one record with its pending mutations applied. When the user removes it, the last value

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { AccountStorage } from './account-storage';
-import type { QueuedMutation } from './types';
+import type { AccountStorage } from '../account-storage';
+import type { QueuedMutation } from '../types';
 
 /** Raising this requires a `migrate` option below: without one, zustand drops the stored queue. */
 const QUEUE_VERSION = 1;

@@ -10,7 +10,7 @@ import {
   updateMutations,
 } from './queue-store';
 import { sendMutation, type SendResult } from './send-mutation';
-import type { Clients, QueuedMutation, Resource, ResourceName } from './types';
+import type { Clients, QueuedMutation, Resource, ResourceName } from '../types';
 
 const MAX_CONCURRENT_RECORD_COUNT = 4;
 

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { ResponseError } from '@/lib/api/errors';
 import type { ServerClock } from '@/lib/api/server-clock';
 
-import type { AccountStorage } from './account-storage';
+import type { AccountStorage } from '../account-storage';
 import { computeUpdatedAt, enqueueMutation, isUnapplied } from './queue-rules';
 import {
   createQueueStore,
@@ -13,7 +13,7 @@ import {
   updateMutations,
 } from './queue-store';
 import { createQueueWorker, type QueueWorkerOptions } from './queue-worker';
-import type { QueuedMutation, Write, WriteResult } from './types';
+import type { QueuedMutation, Write, WriteResult } from '../types';
 
 type MutationQueueOptions = QueueWorkerOptions & {
   storage: AccountStorage;

@@ -4,7 +4,7 @@ import { getErrorCode } from '@/lib/api/errors';
 import type { ApiError } from '@/lib/api/types';
 
 import { getRefusal, isRemoval } from './queue-rules';
-import type { QueuedMutation, RecordOf, Resource, ResourceName } from './types';
+import type { QueuedMutation, RecordOf, Resource, ResourceName } from '../types';
 
 type AnyRecord = RecordOf<ResourceName>;
 
