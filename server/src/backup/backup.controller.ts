@@ -1,5 +1,5 @@
 import { Body, Controller, Get, HttpCode, HttpStatus, Post } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiBody, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/auth.decorators.js';
 import { BodyLimit } from '../common/body-limit.js';
 import type { UserRow } from '../database/schema/users.js';
@@ -27,6 +27,7 @@ export class BackupController {
 
   @Post('backup')
   @HttpCode(HttpStatus.OK)
+  @ApiBody({ required: false })
   @ApiOkResponse({ standardSchema: backupResultSchema })
   backUpRecords(
     @CurrentUser() user: UserRow,

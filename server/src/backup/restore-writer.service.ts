@@ -54,7 +54,8 @@ async function assertUnchanged(
   const expectedById = indexById(expected);
   const actualById = indexById(actual);
   await forEachInSlices(records, ({ id }) => {
-    if (!isDeepStrictEqual(actualById.get(id), expectedById.get(id)))
+    if (!isDeepStrictEqual(actualById.get(id), expectedById.get(id))) {
       throw createStalePreviewError();
+    }
   });
 }

@@ -51,7 +51,10 @@ export class RestoreService {
     return this.runsService.executeRun(userId, 'restore', async (context) => {
       const { user, sheetClient } = context;
       const { spreadsheetId, tabs } = await readSpreadsheet(sheetClient, user);
-      const { report, records, cellWrites, snapshot } = await this.planRestore(user, tabs);
+      const { report, records, cellWrites, hasUnrestoredCells, snapshot } = await this.planRestore(
+        user,
+        tabs,
+      );
       if (report.planHash !== planHash) throw createStalePreviewError();
 
       // The ids are written first. If the transaction then fails, the next restore adds the same
@@ -60,11 +63,10 @@ export class RestoreService {
       if (cellWrites.length > 0) await writeIds(sheetClient, spreadsheetId, tabs, cellWrites);
 
       const { addCount, updateCount, unchangedCount, changes, rejections } = report;
-      // A rejected row is an unrestored edit, so the next backup must still ask before overwriting.
-      const sheetHash =
-        rejections.length === 0
-          ? await computeSheetHash(applyCellWrites(tabs, cellWrites))
-          : undefined;
+      // Without a new hash, the next backup asks before it overwrites the unrestored cells.
+      const sheetHash = hasUnrestoredCells
+        ? undefined
+        : await computeSheetHash(applyCellWrites(tabs, cellWrites));
       const outcome = {
         spreadsheetId,
         sheetHash,

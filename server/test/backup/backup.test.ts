@@ -131,7 +131,7 @@ describe('POST /backup with data that is only in the sheet', () => {
   });
 
   it('succeeds once the edits are restored', async () => {
-    const account = await createBackedUpAccount();
+    const account = await createBackedUpAccount({ messages: [buildMessageRecord()] });
     account.appendRow('Templates', { title: ' Typed ', body: 'Text' });
     await account.restoreSheet();
 
@@ -143,6 +143,25 @@ describe('POST /backup with data that is only in the sheet', () => {
   it('refuses to overwrite a row that a restore rejected', async () => {
     const account = await createBackedUpAccount({ templates: [buildTemplateRecord()] });
     account.appendRow('Templates', { body: 'No title' });
+    await account.restoreSheet();
+
+    const response = await account.api.post('/backup');
+
+    expect(response.body).toMatchObject(SHEET_MODIFIED);
+  });
+
+  it.each([
+    [
+      'notes in an added column',
+      [
+        ['id', 'name', 'Notes'],
+        ['', 'Bar', 'Ask Noor'],
+      ],
+    ],
+    ['a title row', [['March'], ['id', 'name'], ['', 'Bar']]],
+  ])('refuses to overwrite %s after a restore', async (_content, rows) => {
+    const account = await createBackupAccount();
+    account.app.sheetStore.setSpreadsheet(account.user.id, [{ title: 'Groups', rows }]);
     await account.restoreSheet();
 
     const response = await account.api.post('/backup');

@@ -46,12 +46,24 @@ export function parseInstantCell(
   const localEpochMs = Date.parse(date) + millisecondOfDay;
   const instant =
     offsetMinutes === null
-      ? toInstant(
-          Temporal.PlainDateTime.from(new Date(localEpochMs).toISOString().replace('Z', '')),
-          timeZone,
-        )
+      ? resolveLocalTime(localEpochMs, timeZone)
       : new Date(localEpochMs - offsetMinutes * MINUTE_MS);
   return { value: { instant, offsetMinutes } };
+}
+
+/** Returns the instant that the cell's date and time would denote without their offset. */
+export function resolveWithoutOffset(
+  { instant, offsetMinutes }: ParsedInstant,
+  timeZone: string,
+): Date {
+  if (offsetMinutes === null) return instant;
+  return resolveLocalTime(instant.getTime() + offsetMinutes * MINUTE_MS, timeZone);
+}
+
+/** `localEpochMs` holds a local date and time in its UTC fields. */
+function resolveLocalTime(localEpochMs: number, timeZone: string): Date {
+  const localText = new Date(localEpochMs).toISOString().replace('Z', '');
+  return toInstant(Temporal.PlainDateTime.from(localText), timeZone);
 }
 
 function parseDateAndTime(cell: CellValue | undefined): CellResult<DateAndTime> {

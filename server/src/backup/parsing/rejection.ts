@@ -28,6 +28,7 @@ const RECORD_REJECTION_CODES = [
   'group_mismatch',
   'invalid_source_group',
   'duplicate_phone',
+  'already_scheduled',
   'too_many_people',
   'no_recipients',
   'message_not_editable',
@@ -52,6 +53,12 @@ export interface CellError {
 
 interface RowError extends CellError {
   column: ColumnName;
+}
+
+export interface TabError extends CellError {
+  rowNumber: number;
+  column: ColumnName | null;
+  value: string;
 }
 
 type Result<Value, Failure> =

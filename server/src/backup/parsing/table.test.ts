@@ -54,6 +54,35 @@ describe('parseTable', () => {
     expect(table.rows).toMatchObject([{ rowNumber: 1, cells: { title: 'Hours' } }]);
   });
 
+  it.each([
+    ['Messages', ['id', 'body', 'sendAt'], ['1', 'Stock count', '2027-03-04 09:00']],
+    ['Recipients', ['id', 'messageId', 'phone'], ['', '1', '(415) 555-0132']],
+  ] as const)(
+    'reads a new row of %s that sorting moved above the header',
+    async (title, header, row) => {
+      const table = await parseTable([{ title, rows: [[...row], [...header]] }], title);
+
+      expect(table.rows).toMatchObject([{ rowNumber: 1 }]);
+    },
+  );
+
+  it('reads every row above the header when one of them is a record', async () => {
+    const table = await parseTemplates([ROW, [randomUUID(), 'Rota', 'Text'], HEADER]);
+
+    expect(table.rows).toMatchObject([{ cells: CELLS }, { rowNumber: 2 }]);
+  });
+
+  it('ignores a title row with a date above the phone column', async () => {
+    const rows = [
+      ['Staff', 'as of', '2027-03-04'],
+      ['id', 'groupName', 'phone'],
+    ];
+
+    const table = await parseTable([{ title: 'Members', rows }], 'Members');
+
+    expect(table.rows).toEqual([]);
+  });
+
   it('treats an empty tab as missing', async () => {
     const table = await parseTemplates([[], ['']]);
 

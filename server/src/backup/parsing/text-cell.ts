@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import type { CellValue } from '../sheet/sheet-format.js';
 import type { CellResult } from './rejection.js';
 
@@ -32,6 +32,10 @@ export function normalizeCellText(cell: CellValue | undefined): string {
 /** Reads an id or a reference to one. A number format may display the key `1` as `1.0`. */
 export function parseKeyCell(cell: CellValue | undefined): string {
   return normalizeCellText(cell).replace(/^(\d+)\.0+$/, '$1');
+}
+
+export function isUuid(text: string): boolean {
+  return z.regexes.guid.test(text);
 }
 
 export function isBlankCell(cell: CellValue | undefined): boolean {

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { buildGroupRecord } from '../../../test/factories/account-records.js';
+import { buildGroupRecord, buildPersonRecord } from '../../../test/factories/account-records.js';
 import { buildTab, type RowCells } from '../../../test/factories/sheet.js';
 import { planSheet } from '../../../test/support/plan-sheet.js';
 
@@ -18,7 +19,10 @@ describe("a member's group", () => {
   it.each([
     ['groupId', { groupId: drivers.id }],
     ['groupName in any letter case and spacing', { groupName: ' DRIVERS ' }],
-    ['groupId when groupName names no group', { groupId: drivers.id, groupName: 'Van team' }],
+    [
+      'groupId in a backed-up row with a former groupName',
+      { id: randomUUID(), groupId: drivers.id, groupName: 'Van team' },
+    ],
   ])('is found by %s', async (_reference, cells) => {
     const { records } = await planMember(cells);
 
@@ -37,6 +41,20 @@ describe("a member's group", () => {
     expect(records.groups).toMatchObject([{ name: 'Couriers', members: [{ name: 'Noor' }] }]);
   });
 
+  it('is found by groupId in the copy of a row with a former groupName', async () => {
+    const member = buildPersonRecord();
+    const group = buildGroupRecord({ members: [member] });
+    const reference = { groupId: group.id, groupName: 'Van team' };
+    const tab = buildTab('Members', [
+      { ...reference, name: 'Noor', phone: '+14155550134' },
+      { ...reference, id: member.id, name: member.name, phone: member.phoneE164 },
+    ]);
+
+    const { report } = await planSheet([tab], { groups: [group] });
+
+    expect(report).toMatchObject({ addCount: 1, rejections: [] });
+  });
+
   it('is written to a blank groupId cell', async () => {
     const { cellWrites } = await planMember({ groupName: 'Drivers' });
 
@@ -53,7 +71,8 @@ describe("a member's group", () => {
     ['unknown_parent', { groupName: 'Bar' }],
     ['ambiguous_group_name', { groupName: 'Night' }],
     ['group_mismatch', { groupId: drivers.id, groupName: 'Kitchen' }],
-  ])('is rejected as %s', async (code, cells) => {
+    ['group_mismatch', { groupId: drivers.id, groupName: 'Kitchn' }],
+  ])('is rejected as %s for %j', async (code, cells) => {
     const { report } = await planMember(cells);
 
     expect(report.rejections).toMatchObject([{ code, column: 'groupName' }]);

@@ -32,9 +32,12 @@ export async function planGroups(
     storedPeople: members,
   }));
   const { personRows, peopleByParentId } = await planPeople(
-    { table: tables.Members, parentTable: tables.Groups },
-    parents,
-    createGroupLookup(parents, storedById),
+    {
+      table: tables.Members,
+      parentTable: tables.Groups,
+      parents,
+      findParent: createGroupLookup(parents, storedById, tables.Members.rows),
+    },
     context,
   );
 

@@ -26,6 +26,12 @@ describe('a scheduled message', () => {
     expect(records.messages[0]?.nextRunAt).toEqual(new Date('2027-03-04T13:30Z'));
   });
 
+  it('is rescheduled by a new offset', async () => {
+    const { records } = await planEdit({}, { sendAt: '2027-03-04T09:00:00-08:00' });
+
+    expect(records.messages[0]?.nextRunAt).toEqual(new Date('2027-03-04T17:00Z'));
+  });
+
   it.each([
     [{ sendAt: '2027-01-04 09:00' }, 'cancelled_send_at_passed'],
     [{ state: 'Cancelled' }, 'cancelled_by_state'],
@@ -68,6 +74,15 @@ describe('a scheduled message', () => {
 describe('a running repeat', () => {
   it.each(['2027-01-04 09:00', '2027-01-11 09:00', '2027-01-18 09:00', '2027-03-15 09:00'])(
     'is unchanged by the occurrence %s',
+    async (sendAt) => {
+      const { report } = await planEdit(RUNNING_REPEAT, { sendAt });
+
+      expect(report.unchangedCount).toBe(1);
+    },
+  );
+
+  it.each(['2027-01-11T09:00:00+01:00', '2027-01-18T09:00:00-08:00'])(
+    'is unchanged by %s, which was backed up in another time zone',
     async (sendAt) => {
       const { report } = await planEdit(RUNNING_REPEAT, { sendAt });
 

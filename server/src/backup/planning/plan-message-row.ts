@@ -8,6 +8,7 @@ import {
 } from '../../messages/schedule-edit.js';
 import { isOccurrence, isSameInstant } from '../../messages/schedule.js';
 import { formatMessageLabel, getDisplayedSendAt } from '../account-records.js';
+import { resolveWithoutOffset } from '../parsing/date-cell.js';
 import { type MessageCells, parseMessageCells } from '../parsing/message-cells.js';
 import { convertFieldError } from '../parsing/rejection.js';
 import type { RestoreWarning } from '../restore.dto.js';
@@ -58,9 +59,24 @@ export function planMessageRow(
   return buildMessageChange(id, values, schedule, stored, context);
 }
 
-/** A repeat advances after the backup, so any of its occurrences stands for its current time. */
 function isSendAtUnchanged(
-  { sendAt, repeat }: MessageCells,
+  values: MessageCells,
+  stored: MessageRecord,
+  context: PlanContext,
+): boolean {
+  if (matchesStoredSchedule(values, stored, context)) return true;
+  if (stored.repeat === 'none') return false;
+
+  // A repeat keeps its local time when the profile's time zone changes, so the offset of an
+  // earlier backup is outdated. Applying it would move the repeat or send one day twice.
+  const { sendAt: instant, offsetMinutes, repeat } = values;
+  const sendAt = resolveWithoutOffset({ instant, offsetMinutes }, context.timeZone);
+  return matchesStoredSchedule({ sendAt, repeat }, stored, context);
+}
+
+/** A repeat advances after the backup, so any of its occurrences stands for its current time. */
+function matchesStoredSchedule(
+  { sendAt, repeat }: Pick<MessageCells, 'sendAt' | 'repeat'>,
   stored: MessageRecord,
   { timeZone, formerOccurrences }: PlanContext,
 ): boolean {
@@ -68,9 +84,11 @@ function isSendAtUnchanged(
   if (isSameInstant(sendAt, displayedSendAt) || isSameInstant(sendAt, stored.sendAt)) return true;
   // With another repeat, a later time starts a new schedule even if the old one includes it.
   if (repeat !== stored.repeat && sendAt > displayedSendAt) return false;
-  if (formerOccurrences.get(stored.id)?.some((instant) => isSameInstant(instant, sendAt)))
-    return true;
-  return isOccurrence({ ...stored, timeZone }, sendAt);
+  const formerInstants = formerOccurrences.get(stored.id) ?? [];
+  return (
+    formerInstants.some((instant) => isSameInstant(instant, sendAt)) ||
+    isOccurrence({ ...stored, timeZone }, sendAt)
+  );
 }
 
 function buildMessageChange(

@@ -63,7 +63,7 @@ describe('a new message', () => {
     expect(report.rejections[0]).toMatchObject({ tab: 'Messages', code, column });
   });
 
-  it('takes its recipients with it when it is rejected', async () => {
+  it('rejects its recipients as parent_rejected when it is rejected', async () => {
     const { report } = await planNewMessage({ body: '' });
 
     expect(report).toMatchObject({

@@ -1,7 +1,9 @@
 import type { MessageRecord } from '../../messages/message-write.repository.js';
 import { formatMessageLabel, indexById } from '../account-records.js';
 import type { Table } from '../parsing/table.js';
+import { parseKeyCell } from '../parsing/text-cell.js';
 import { forEachInSlices, mapInSlices } from '../time-slices.js';
+import { findAlreadyScheduledPhones } from './duplicate-sends.js';
 import { findParentById, indexParents } from './parents.js';
 import { planMessageRow } from './plan-message-row.js';
 import { type ParentPlan, planPeople } from './plan-people.js';
@@ -22,22 +24,36 @@ export async function planMessages(
     storedPeople: message.recipients,
     errorCode: message.state === 'scheduled' ? undefined : 'message_not_editable',
   }));
+  const changedById = indexById(listChangedRecords(messageRows));
+  const alreadyScheduledPhones = await findAlreadyScheduledPhones(storedById, changedById);
   const { personRows, peopleByParentId } = await planPeople(
-    { table: tables.Recipients, parentTable: tables.Messages },
-    parents,
-    (cells) => findParentById(parents, cells, 'messageId'),
+    {
+      table: tables.Recipients,
+      parentTable: tables.Messages,
+      parents,
+      findParent: (cells) => findParentById(parents, cells, 'messageId'),
+      alreadyScheduledPhones,
+    },
     context,
   );
 
-  const changedById = indexById(listChangedRecords(messageRows));
   await forEachInSlices(peopleByParentId, ([id, people]) => {
     const message = changedById.get(id) ?? storedById.get(id);
     const recipients = people.map((person) => ({ sourceGroupId: null, ...person }));
     if (message) changedById.set(id, { ...message, recipients, updatedAt: context.currentTime });
   });
+  const alreadyScheduledKeys = new Set(
+    personRows
+      .filter(({ outcome }) => outcome.error?.code === 'already_scheduled')
+      .map(({ row }) => parseKeyCell(row.cells.messageId)),
+  );
   const parentRows = await mapInSlices(messageRows, ({ row, outcome }) => ({
     row,
-    outcome: applyRecipientCount(outcome, changedById.get(row.id)?.recipients.length ?? 0),
+    outcome: applyRecipientCount(
+      outcome,
+      changedById.get(row.id)?.recipients.length ?? 0,
+      alreadyScheduledKeys.has(row.key),
+    ),
   }));
   const records = [...changedById.values()].filter(({ recipients }) => recipients.length > 0);
   return { parentRows, personRows, records };
@@ -46,9 +62,14 @@ export async function planMessages(
 function applyRecipientCount(
   outcome: RowOutcome<MessageRecord>,
   recipientCount: number,
+  isAlreadyScheduled: boolean,
 ): RowOutcome<MessageRecord> {
   if (!outcome.value) return outcome;
-  if (recipientCount === 0) return { error: { code: 'no_recipients', column: 'id' } };
+  if (recipientCount === 0) {
+    return {
+      error: { code: isAlreadyScheduled ? 'already_scheduled' : 'no_recipients', column: 'id' },
+    };
+  }
 
   const { nextRunAt, repeat } = outcome.value.record;
   const schedule = nextRunAt && { nextRunAt: nextRunAt.toISOString(), repeat, recipientCount };

@@ -1,8 +1,8 @@
 import { personNameSchema } from '../../people/people.dto.js';
 import { createCachedPhoneParser, type PhoneParser } from '../parsing/phone-cell.js';
 import { type CellResult, combineCellResults, type RowResult } from '../parsing/rejection.js';
-import { isUuid, type Table, type TableRow } from '../parsing/table.js';
-import { parseKeyCell, parseTextCell } from '../parsing/text-cell.js';
+import type { Table, TableRow } from '../parsing/table.js';
+import { isUuid, parseKeyCell, parseTextCell } from '../parsing/text-cell.js';
 import type { CellValue } from '../sheet/sheet-format.js';
 import { mergePeople, type PersonChange } from './merge-people.js';
 import { getParentColumn, type Parent, type Person } from './parents.js';
@@ -23,10 +23,17 @@ export interface ParentPlan<Entity> {
   records: Entity[];
 }
 
+interface PeopleInput {
+  table: Table;
+  parentTable: Table;
+  parents: ReadonlyMap<string, Parent>;
+  findParent: (cells: TableRow['cells']) => RowResult<Parent>;
+  /** By parent id, the numbers to reject as `already_scheduled`. */
+  alreadyScheduledPhones?: ReadonlyMap<string, ReadonlySet<string>>;
+}
+
 export async function planPeople(
-  { table, parentTable }: Record<'table' | 'parentTable', Table>,
-  parents: ReadonlyMap<string, Parent>,
-  findParent: (cells: TableRow['cells']) => RowResult<Parent>,
+  { table, parentTable, parents, findParent, alreadyScheduledPhones }: PeopleInput,
   context: PlanContext,
 ): ReturnType<typeof mergePeople> {
   const storedById = new Map<string, PersonChange>();
@@ -50,6 +57,9 @@ export async function planPeople(
     const { value: person, error } = parsePersonCells(id, cells, stored?.person, parsePhone);
     if (error) return { error };
     if (stored) return describePersonChange(parent, person, stored.person);
+    if (alreadyScheduledPhones?.get(parent.id)?.has(person.phoneE164)) {
+      return { error: { code: 'already_scheduled', column: 'phone' } };
+    }
 
     // A row without a known id stands for the stored person with its number, unless another does.
     const match = parent.storedPeople.find(({ phoneE164 }) => phoneE164 === person.phoneE164);

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { truncateText } from '../account-records.js';
-import type { Table, TabError } from '../parsing/table.js';
+import type { TabError } from '../parsing/rejection.js';
+import type { Table } from '../parsing/table.js';
 import { getCellText } from '../parsing/text-cell.js';
 import type { RestoreChange, RestorePreview, RestoreRejection } from '../restore.dto.js';
 import { DATA_TAB_NAMES, type DataTabName, TAB_COLUMNS } from '../sheet/sheet-format.js';

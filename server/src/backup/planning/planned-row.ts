@@ -1,7 +1,7 @@
 import type { CountryCode } from 'libphonenumber-js/max';
 import type { RowResult } from '../parsing/rejection.js';
-import { isUuid, type Table, type TableRow } from '../parsing/table.js';
-import { isFormulaError, parseKeyCell } from '../parsing/text-cell.js';
+import type { Table, TableRow } from '../parsing/table.js';
+import { isFormulaError, isUuid, parseKeyCell } from '../parsing/text-cell.js';
 import type { FieldChange, RestoreChange } from '../restore.dto.js';
 import type { ColumnName } from '../sheet/sheet-format.js';
 import { mapInSlices } from '../time-slices.js';

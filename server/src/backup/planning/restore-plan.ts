@@ -15,6 +15,8 @@ export interface RestorePlan {
   records: AccountRecords;
   /** The assigned ids, to write to the sheet before `records` are saved. */
   cellWrites: CellWrite[];
+  /** Whether rejected rows, titles or notes will still exist only in the sheet afterwards. */
+  hasUnrestoredCells: boolean;
 }
 
 /**
@@ -43,8 +45,11 @@ export async function buildRestorePlan(
     Templates: await planTemplates(tables.Templates, stored.templates, context),
   };
 
+  const report = await buildPlanReport(tables, plannedRows);
   return {
-    report: await buildPlanReport(tables, plannedRows),
+    report,
+    hasUnrestoredCells:
+      report.rejections.length > 0 || Object.values(tables).some((table) => table.hasIgnoredCells),
     records: {
       messages: messagePlan.records,
       groups: groupPlan.records,

@@ -74,6 +74,8 @@ const REASON_FORMATTERS: Record<RejectionCode, (values: ReasonValues) => string>
     `The groupId belongs to a different group than ${cell}. Clear the one that’s wrong.`,
   duplicate_phone: ({ cell, parentKind, otherRowNumber }) =>
     `${cell} is already in this ${parentKind}${otherRowNumber ? `, in row ${otherRowNumber}` : ''}. Change the number, or delete this row.`,
+  already_scheduled: ({ tab, cell }) =>
+    `${tab === 'Recipients' ? `${cell} already gets` : 'Its recipients already get'} this text at this time. Delete this row, or change the text or time.`,
   too_many_people: ({ parentKind, limit }) =>
     `This ${parentKind} is full${limit ? ` at ${limit} people` : ''}. Put the rest in another one.`,
   no_recipients: () =>
