@@ -8,14 +8,22 @@ const INVALID_CATALOG_NAME = '3D000';
 /** Creates the database of `databaseUrl` if it is missing. Exits when the server is unreachable. */
 export async function ensureDatabaseOrExit(databaseUrl: string): Promise<void> {
   try {
-    if (!(await checkDatabaseExists(databaseUrl))) {
-      await createDatabase(databaseUrl);
-    }
+    await ensureDatabase(databaseUrl);
   } catch (error) {
     const { host } = new URL(databaseUrl);
     exitWithError(
       `Cannot use PostgreSQL at ${host} (${getErrorReason(error)}). Start it, or correct DATABASE_URL.`,
     );
+  }
+}
+
+async function ensureDatabase(databaseUrl: string): Promise<void> {
+  if (await checkDatabaseExists(databaseUrl)) return;
+  try {
+    await createDatabase(databaseUrl);
+  } catch (error) {
+    // Another dev server may have created it first.
+    if (!(await checkDatabaseExists(databaseUrl))) throw error;
   }
 }
 

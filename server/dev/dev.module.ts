@@ -1,9 +1,11 @@
 import { type DynamicModule, Logger, Module, type OnModuleInit } from '@nestjs/common';
+import { Database } from '../src/database/database.js';
 import { ReceiptsService } from '../src/sms/receipts.service.js';
 import { SmsModule } from '../src/sms/sms.module.js';
 import { DevClock } from './dev-clock.js';
 import { DevSmsSender } from './dev-sms-sender.js';
 import { DevController } from './dev.controller.js';
+import { resetFutureSendDelays } from './reset-send-delays.js';
 
 @Module({ imports: [SmsModule], controllers: [DevController] })
 export class DevModule implements OnModuleInit {
@@ -20,11 +22,14 @@ export class DevModule implements OnModuleInit {
   }
 
   constructor(
+    private readonly clock: DevClock,
+    private readonly database: Database,
     private readonly receiptsService: ReceiptsService,
     private readonly smsSender: DevSmsSender,
   ) {}
 
-  onModuleInit(): void {
+  async onModuleInit(): Promise<void> {
+    await resetFutureSendDelays(this.database, this.clock.getCurrentTime());
     this.smsSender.on('delivered', (reference) => {
       this.receiptsService
         .recordReceipt({ reference, status: 'delivered' })

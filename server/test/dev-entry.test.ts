@@ -1,11 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 import { DevClock } from '../dev/dev-clock.js';
+import { ensureDatabaseOrExit } from '../dev/dev-database.js';
 import { DevGoogleAuthClient } from '../dev/dev-google-auth-client.js';
 import { DevSmsSender } from '../dev/dev-sms-sender.js';
 import { DevModule } from '../dev/dev.module.js';
 import { Clock } from '../src/common/clock.js';
 import { deliveries } from '../src/database/schema/deliveries.js';
-import { createSignedInUser } from './factories/user.js';
+import { createApiAgent, createSignedInUser } from './factories/user.js';
+import { dropDatabase, generateDatabaseUrl } from './support/database-admin.js';
 import { runScheduler } from './support/run-scheduler.js';
 import { createTestApp, type TestApp } from './support/test-app.js';
 
@@ -19,10 +21,9 @@ function createDevApp(): Promise<TestApp> {
   });
 }
 
-async function sendMessage(app: TestApp, phoneE164: string): Promise<void> {
-  const { api } = await createSignedInUser(app);
+async function sendMessage(app: TestApp, token: string, phoneE164: string): Promise<void> {
   const sendAt = new Date(app.get(Clock).getCurrentTime().getTime() + 5 * 60_000);
-  await api
+  await createApiAgent(app, token)
     .post('/messages')
     .send({ body: 'Hello', sendAt, recipients: [{ phoneE164 }] })
     .expect(201);
@@ -53,7 +54,8 @@ describe('the dev entry', () => {
 
   it('lists an SMS once the clock has moved to its send time', async () => {
     const app = await createDevApp();
-    await sendMessage(app, '+14155550132');
+    const { token } = await createSignedInUser(app);
+    await sendMessage(app, token, '+14155550132');
 
     const response = await app.request.get('/dev/sms');
 
@@ -65,12 +67,39 @@ describe('the dev entry', () => {
     ['+14155550199', { error: 'gateway_rejected' }],
   ])('records an SMS to %s as %j', async (phoneE164, expectedDelivery) => {
     const app = await createDevApp();
+    const { token } = await createSignedInUser(app);
 
-    await sendMessage(app, phoneE164);
+    await sendMessage(app, token, phoneE164);
 
     await expect
       .poll(() => app.database.select().from(deliveries), { timeout: 20_000 })
       .toMatchObject([expectedDelivery]);
+  });
+
+  it('sends after a restart has returned the clock to the real time', async () => {
+    const app = await createDevApp();
+    await app.request.post('/dev/clock').send({ currentTime: '2100-01-01T00:00Z' }).expect(200);
+    const { token } = await createSignedInUser(app);
+    await sendMessage(app, token, '+14155550132');
+    const restartedApp = await createDevApp();
+
+    await sendMessage(restartedApp, token, '+14155550133');
+
+    expect((await restartedApp.request.get('/dev/sms')).body).toMatchObject([
+      { to: '+14155550133' },
+    ]);
+  });
+
+  it('creates its database from two processes at once', async ({ onTestFinished }) => {
+    const databaseUrl = generateDatabaseUrl('sendcue_test');
+    onTestFinished(() => dropDatabase(databaseUrl));
+
+    const results = await Promise.allSettled([
+      ensureDatabaseOrExit(databaseUrl),
+      ensureDatabaseOrExit(databaseUrl),
+    ]);
+
+    expect(results).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
   });
 
   it('never moves the clock backward', async () => {
