@@ -54,23 +54,44 @@ export function buildEditedMessage(
   currentTime: Date,
 ): MessageDraft {
   const { body = stored.body, taskTitle = stored.taskTitle, deadline = stored.deadline } = request;
-  // A client that submits the whole message repeats the stored sendAt, which must not bring back a
-  // skipped first occurrence.
-  const isWholeMessage = request.body !== undefined && request.recipients !== undefined;
-  const isSendAtEchoed = isWholeMessage && isSameInstant(request.sendAt ?? null, stored.sendAt);
-  const scheduleChanges = isSendAtEchoed ? { ...request, sendAt: undefined } : request;
-
   return {
     ...stored,
     body,
     taskTitle,
     deadline,
-    ...computeEditedSchedule({ ...stored, timeZone: user.timeZone }, scheduleChanges, currentTime),
+    ...buildEditedSchedule(stored, request, user.timeZone, currentTime),
     recipients: request.recipients
       ? assignPersonIds(normalizePeople(request.recipients, 'recipients', user), stored.recipients)
       : stored.recipients,
     updatedAt: resolveUpdatedAt(request, currentTime),
   };
+}
+
+function buildEditedSchedule(
+  stored: MessageRecord,
+  request: UpdateMessageRequest,
+  timeZone: string,
+  currentTime: Date,
+): ScheduleEdit {
+  const { sendAt, repeat = stored.repeat, repeatUntil = stored.repeatUntil } = request;
+  const { latestOccurrenceAt } = stored;
+
+  // A changed repeat starts at the occurrence that the editor showed. If that one ran while the
+  // edit was queued, starting at the next would send on days that the user did not choose.
+  const savedAt = resolveUpdatedAt(request, currentTime);
+  if (repeat !== stored.repeat && latestOccurrenceAt && latestOccurrenceAt > savedAt) {
+    return computeNewSchedule(
+      { sendAt: sendAt ?? latestOccurrenceAt, repeat, repeatUntil },
+      timeZone,
+    );
+  }
+
+  // A client that submits the whole message repeats the stored sendAt, which must not bring back a
+  // skipped first occurrence.
+  const isWholeMessage = request.body !== undefined && request.recipients !== undefined;
+  const isSendAtUnchanged = isWholeMessage && isSameInstant(sendAt ?? null, stored.sendAt);
+  const changes = { sendAt: isSendAtUnchanged ? undefined : sendAt, repeat, repeatUntil };
+  return computeEditedSchedule({ ...stored, timeZone }, changes, currentTime);
 }
 
 export function hasSameContent(first: MessageRecord, second: MessageRecord): boolean {

@@ -88,6 +88,23 @@ describe('a message write that was queued offline', () => {
     expect(updated.body).toBe('New text');
   });
 
+  it.each(['none', 'weekly'])(
+    'asks for a new time when repeat becomes %s after the displayed occurrence ran',
+    async (repeat) => {
+      const account = await createTestAccount();
+      const { id } = await account.createMessage({ repeat: 'daily' });
+      await account.runSchedulerUntil('2027-01-15T10:00Z');
+
+      const response = await account.api
+        .patch(`/messages/${id}`)
+        .send({ repeat, updatedAt: '2027-01-15T08:30:00Z' });
+
+      expect(response.body).toMatchObject({
+        fieldErrors: [{ field: 'sendAt', code: 'send_at_passed' }],
+      });
+    },
+  );
+
   it('succeeds when a cancel is replayed', async () => {
     const account = await createTestAccount();
     const cancelled = await account.cancelMessage((await account.createMessage()).id);
