@@ -1,4 +1,4 @@
-import { Body, Controller, Get, HttpCode, Post } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { SkipThrottle } from '@nestjs/throttler';
 import { z } from 'zod';
 import { Public } from '../src/auth/auth.decorators.js';
@@ -30,7 +30,7 @@ export class DevController {
   }
 
   @Post('clock')
-  @HttpCode(200)
+  @HttpCode(HttpStatus.OK)
   advanceClock(@Body({ schema: clockStateSchema }) { currentTime }: ClockState): ClockState {
     this.clock.advanceTo(currentTime);
     return this.getClockState();

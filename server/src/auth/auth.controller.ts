@@ -1,4 +1,4 @@
-import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentSession, Public } from './auth.decorators.js';
 import {
@@ -20,7 +20,7 @@ export class AuthController {
 
   @Public()
   @Post('google')
-  @HttpCode(200)
+  @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ standardSchema: sessionSchema })
   signInWithGoogle(
     @Body({ schema: googleSignInRequestSchema }) request: GoogleSignInRequest,
@@ -29,7 +29,7 @@ export class AuthController {
   }
 
   @Post('sign-out')
-  @HttpCode(204)
+  @HttpCode(HttpStatus.NO_CONTENT)
   @ApiNoContentResponse()
   signOut(@CurrentSession() session: Session): Promise<void> {
     return this.sessionsService.revokeSession(session);

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/errors/api-error.js';
 import { Config } from '../config/config.js';
-import { convertToUserDto } from '../users/users.dto.js';
+import { mapUser } from '../users/users.dto.js';
 import { UsersService } from '../users/users.service.js';
 import { isEmailAllowed } from './allowed-emails.js';
 import type { GoogleSignInRequest, SessionDto } from './auth.dto.js';
@@ -24,6 +24,6 @@ export class AuthService {
     }
     const user = await this.usersService.saveGoogleAccount(account);
     const token = await this.sessionsService.createSession(user.id);
-    return { token, user: convertToUserDto(user) };
+    return { token, user: mapUser(user) };
   }
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createParsingTransform } from './schemas.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
@@ -13,17 +14,8 @@ export function encodeCursor(key: unknown): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 
-function decodeCursor<Key>(
-  cursor: string,
-  keySchema: z.ZodType<Key>,
-  context: z.RefinementCtx,
-): Key | undefined {
-  try {
-    return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    context.addIssue({ code: 'custom', message: 'must be the nextCursor of a previous page' });
-    return undefined;
-  }
+function decodeCursor(cursor: string): unknown {
+  return JSON.parse(Buffer.from(cursor, 'base64url').toString());
 }
 
 /** The `cursor` and `limit` query parameters. `cursor` is parsed to the output of `keySchema`. */
@@ -31,7 +23,12 @@ export function createPageQuerySchema<Key>(keySchema: z.ZodType<Key>) {
   return z.object({
     cursor: z
       .string()
-      .transform((cursor, context) => decodeCursor(cursor, keySchema, context))
+      .transform(
+        createParsingTransform(
+          (cursor) => keySchema.parse(decodeCursor(cursor)),
+          'must be the nextCursor of a previous page',
+        ),
+      )
       .optional(),
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   });

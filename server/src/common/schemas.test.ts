@@ -23,15 +23,22 @@ describe('dateSchema', () => {
 });
 
 describe('instantInputSchema', () => {
-  it('converts an offset to UTC', () => {
-    expect(instantInputSchema.parse('2027-01-15T09:00:00+05:30')).toEqual(
-      new Date('2027-01-15T03:30:00Z'),
-    );
+  it.each([
+    '2027-01-15T03:30Z',
+    '2027-01-15T03:30:00.000000+00:00',
+    '2027-01-15T09:00:00+05:30',
+    '2027-01-15T09:00:00+0530',
+    '2027-01-14T22:30-05:00',
+  ])('converts %s to UTC', (isoText) => {
+    expect(instantInputSchema.parse(isoText)).toEqual(new Date('2027-01-15T03:30:00Z'));
   });
 
   it.each([
     '2027-01-15T09:00:00',
     '2027-01-15',
+    '2027-02-30T09:00Z',
+    '2027-01-15T25:00Z',
+    '+020270-01-15T09:00Z',
     '0000-01-01T00:00:00Z',
     '9999-12-31T23:59:59-23:00',
   ])('refuses %s', (instant) => {

@@ -1,7 +1,9 @@
+import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
+const MAX_INSTANT_LENGTH = 100;
 
 const yearRangeIssue = {
   error: `year must be between ${MIN_YEAR} and ${MAX_YEAR}`,
@@ -11,6 +13,21 @@ const yearRangeIssue = {
 function hasSupportedYear(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));
   return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
+/** Adapts a parser that throws, so that its failure becomes an issue with `message`. */
+export function createParsingTransform<Output>(
+  parseText: (text: string) => Output,
+  message: string,
+) {
+  return (text: string, context: z.RefinementCtx): Output => {
+    try {
+      return parseText(text);
+    } catch {
+      context.addIssue({ code: 'custom', message, continue: false });
+      return z.NEVER;
+    }
+  };
 }
 
 /** The base of all input text. PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate. */
@@ -29,7 +46,14 @@ export const dateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, y
 export const instantSchema = z.iso.datetime();
 
 /** An instant in a request: ISO 8601 with `Z` or an offset, parsed to a `Date`. */
-export const instantInputSchema = z.iso
-  .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, yearRangeIssue)
-  .transform((isoText) => new Date(isoText));
+export const instantInputSchema = z
+  .string()
+  .max(MAX_INSTANT_LENGTH)
+  .meta({ format: 'date-time' })
+  .transform(
+    createParsingTransform(
+      (isoText) => new Date(Temporal.Instant.from(isoText).epochMilliseconds),
+      'must be an ISO 8601 date and time with Z or an offset, such as 2027-01-31T09:00-05:00',
+    ),
+  )
+  .refine((instant) => hasSupportedYear(instant.toISOString()), yearRangeIssue);

@@ -3,11 +3,12 @@ import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { ApiError } from '../common/errors/api-error.js';
 import { buildNameCursorCondition, type NamePageQuery } from '../common/name-pagination.js';
 import { foldText } from '../common/text-search.js';
-import { buildUpsertSet, splitIntoBatches } from '../database/batches.js';
+import { splitIntoBatches } from '../database/batches.js';
 import type { Executor, Transaction } from '../database/database.js';
 import { groupMembers } from '../database/schema/group-members.js';
 import { type GroupRow, groups } from '../database/schema/groups.js';
 import { unnestRows } from '../database/unnest-rows.js';
+import { buildUpsertSet } from '../database/upsert-set.js';
 import type { Member } from './groups.dto.js';
 
 export type GroupRecord = Omit<GroupRow, 'userId' | 'sortKey'> & { members: Member[] };

@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { buildSearchText } from '../common/text-search.js';
-import { buildUpsertSet, splitIntoBatches } from '../database/batches.js';
+import { splitIntoBatches } from '../database/batches.js';
 import type { Transaction } from '../database/database.js';
 import { messageRecipients } from '../database/schema/message-recipients.js';
 import { messageSearchTexts } from '../database/schema/message-search-texts.js';
 import { type MessageRow, messages } from '../database/schema/messages.js';
 import { unnestRows } from '../database/unnest-rows.js';
+import { buildUpsertSet } from '../database/upsert-set.js';
 import type { Recipient } from './messages.dto.js';
 
 export interface MessageRecord extends Omit<MessageRow, 'userId' | 'latestOccurrenceAt'> {

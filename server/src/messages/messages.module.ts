@@ -2,10 +2,10 @@ import { Module } from '@nestjs/common';
 import { DeliveriesModule } from '../deliveries/deliveries.module.js';
 import { RecentsModule } from '../recents/recents.module.js';
 import { MessageActionsService } from './message-actions.service.js';
-import { MessageBulkEditService } from './message-bulk-edit.service.js';
 import { MessageEditService } from './message-edit.service.js';
 import { MessageQueryService } from './message-query.service.js';
 import { MessageReadRepository } from './message-read.repository.js';
+import { MessageTimeZoneService } from './message-time-zone.service.js';
 import { MessageWriteRepository } from './message-write.repository.js';
 import { MessagesController } from './messages.controller.js';
 
@@ -14,12 +14,12 @@ import { MessagesController } from './messages.controller.js';
   controllers: [MessagesController],
   providers: [
     MessageActionsService,
-    MessageBulkEditService,
     MessageEditService,
     MessageQueryService,
     MessageReadRepository,
+    MessageTimeZoneService,
     MessageWriteRepository,
   ],
-  exports: [MessageBulkEditService, MessageReadRepository, MessageWriteRepository],
+  exports: [MessageReadRepository, MessageTimeZoneService, MessageWriteRepository],
 })
 export class MessagesModule {}

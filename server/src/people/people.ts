@@ -1,9 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import type { CountryCode } from 'libphonenumber-js/max';
 import { createValidationError, type FieldError } from '../common/errors/api-error.js';
 import type { UserRow } from '../database/schema/users.js';
 import { MAX_RECIPIENT_COUNT } from '../rules/limits.js';
-import { getPhoneRegion, mergeByPhoneNumber, normalizePhoneNumber } from '../rules/phone-number.js';
+import {
+  getPhoneRegion,
+  mergeByPhoneNumber,
+  normalizePhoneNumber,
+  type PhoneNumberError,
+} from '../rules/phone-number.js';
 import type { Person } from './people.dto.js';
+
+/** The region in which the user's national numbers are read. */
+export function getUserRegion(user: Pick<UserRow, 'phoneE164'>): CountryCode | undefined {
+  return user.phoneE164 === null ? undefined : getPhoneRegion(user.phoneE164);
+}
+
+export function createPhoneFieldError(field: string, code: PhoneNumberError): FieldError {
+  return { field, code, message: `phoneE164 must be one complete phone number (${code})` };
+}
 
 /**
  * Converts the numbers of the request field `fieldName` to E.164 and merges duplicates.
@@ -14,7 +29,7 @@ export function normalizePeople<Input extends Person>(
   fieldName: string,
   user: Pick<UserRow, 'phoneE164'>,
 ): Input[] {
-  const region = user.phoneE164 ? getPhoneRegion(user.phoneE164) : undefined;
+  const region = getUserRegion(user);
   const normalizedPeople: Input[] = [];
   const fieldErrors: FieldError[] = [];
   for (const [index, person] of people.entries()) {
@@ -22,8 +37,7 @@ export function normalizePeople<Input extends Person>(
     if (result.isValid) {
       normalizedPeople.push({ ...person, phoneE164: result.phoneE164 });
     } else {
-      const message = `phoneE164 must be one complete phone number (${result.error})`;
-      fieldErrors.push({ field: `${fieldName}.${index}.phoneE164`, code: result.error, message });
+      fieldErrors.push(createPhoneFieldError(`${fieldName}.${index}.phoneE164`, result.error));
     }
   }
 

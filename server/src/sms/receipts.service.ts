@@ -6,7 +6,7 @@ import { DeliveriesRepository } from '../deliveries/deliveries.repository.js';
 import { DeliveriesService } from '../deliveries/deliveries.service.js';
 import { applyReceipt } from '../deliveries/delivery-transitions.js';
 
-export interface Receipt {
+interface Receipt {
   /** The third argument of the `SmsSender.send` call that the receipt reports on. */
   reference: string;
   status: ReceiptStatus;

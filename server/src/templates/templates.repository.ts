@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
+import { ApiError } from '../common/errors/api-error.js';
 import { buildNameCursorCondition } from '../common/name-pagination.js';
 import { buildSearchCondition, buildSearchText, foldText } from '../common/text-search.js';
-import { buildUpsertSet, splitIntoBatches } from '../database/batches.js';
+import { splitIntoBatches } from '../database/batches.js';
 import type { Executor, Transaction } from '../database/database.js';
 import { type TemplateRow, templates } from '../database/schema/templates.js';
+import { buildUpsertSet } from '../database/upsert-set.js';
 import type { ListTemplatesQuery } from './templates.dto.js';
 
 export type TemplateRecord = Pick<TemplateRow, 'id' | 'title' | 'body' | 'updatedAt'>;
@@ -48,6 +50,14 @@ export class TemplatesRepository {
       .select()
       .from(templates)
       .where(and(eq(templates.userId, userId), eq(templates.id, id)));
+    return template;
+  }
+
+  async getTemplate(executor: Executor, userId: string, id: string): Promise<TemplateRow> {
+    const template = await this.findTemplate(executor, userId, id);
+    if (!template) {
+      throw new ApiError('not_found', `Template ${id} does not exist`);
+    }
     return template;
   }
 

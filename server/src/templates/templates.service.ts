@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { ApiError } from '../common/errors/api-error.js';
 import {
   assertNotStale,
   isStaleWrite,
@@ -10,7 +9,7 @@ import {
 } from '../common/last-write-wins.js';
 import { getNameCursorKey } from '../common/name-pagination.js';
 import { buildPage, type Page } from '../common/pagination.js';
-import { Database, type Executor } from '../database/database.js';
+import { Database } from '../database/database.js';
 import { runWithUserLock } from '../database/user-lock.js';
 import {
   type CreateTemplateRequest,
@@ -19,7 +18,7 @@ import {
   type TemplateDto,
   type UpdateTemplateRequest,
 } from './templates.dto.js';
-import { type TemplateRecord, TemplatesRepository } from './templates.repository.js';
+import { TemplatesRepository } from './templates.repository.js';
 
 @Injectable()
 export class TemplatesService {
@@ -36,7 +35,7 @@ export class TemplatesService {
   }
 
   async getTemplate(userId: string, id: string): Promise<TemplateDto> {
-    return mapTemplate(await this.getRecord(this.database, userId, id));
+    return mapTemplate(await this.templatesRepository.getTemplate(this.database, userId, id));
   }
 
   /** A request with a known `id` is a replay, and returns the stored template unchanged. */
@@ -55,7 +54,7 @@ export class TemplatesService {
 
   updateTemplate(userId: string, id: string, request: UpdateTemplateRequest): Promise<TemplateDto> {
     return runWithUserLock(this.database, userId, async (transaction) => {
-      const stored = await this.getRecord(transaction, userId, id);
+      const stored = await this.templatesRepository.getTemplate(transaction, userId, id);
       const { title = stored.title, body = stored.body } = request;
       const isUnchanged = title === stored.title && body === stored.body;
       if (isUnchanged && isStaleWrite(request, stored)) return mapTemplate(stored);
@@ -70,16 +69,8 @@ export class TemplatesService {
 
   deleteTemplate(userId: string, id: string, request: WriteStamp): Promise<void> {
     return runWithUserLock(this.database, userId, async (transaction) => {
-      assertNotStale(request, await this.getRecord(transaction, userId, id));
+      assertNotStale(request, await this.templatesRepository.getTemplate(transaction, userId, id));
       await this.templatesRepository.deleteTemplate(transaction, userId, id);
     });
-  }
-
-  private async getRecord(executor: Executor, userId: string, id: string): Promise<TemplateRecord> {
-    const template = await this.templatesRepository.findTemplate(executor, userId, id);
-    if (!template) {
-      throw new ApiError('not_found', `Template ${id} does not exist`);
-    }
-    return template;
   }
 }

@@ -1,9 +1,9 @@
-import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Patch } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/auth.decorators.js';
 import type { UserRow } from '../database/schema/users.js';
 import {
-  convertToUserDto,
+  mapUser,
   type UpdateProfileRequest,
   updateProfileRequestSchema,
   type UserDto,
@@ -18,7 +18,7 @@ export class UsersController {
   @Get()
   @ApiOkResponse({ standardSchema: userSchema })
   getProfile(@CurrentUser() user: UserRow): UserDto {
-    return convertToUserDto(user);
+    return mapUser(user);
   }
 
   @Patch()
@@ -27,11 +27,11 @@ export class UsersController {
     @CurrentUser() user: UserRow,
     @Body({ schema: updateProfileRequestSchema }) request: UpdateProfileRequest,
   ): Promise<UserDto> {
-    return convertToUserDto(await this.usersService.updateProfile(user.id, request));
+    return mapUser(await this.usersService.updateProfile(user.id, request));
   }
 
   @Delete()
-  @HttpCode(204)
+  @HttpCode(HttpStatus.NO_CONTENT)
   @ApiNoContentResponse()
   deleteAccount(@CurrentUser() user: UserRow): Promise<void> {
     return this.usersService.deleteAccount(user);

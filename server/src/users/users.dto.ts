@@ -1,16 +1,14 @@
 import { z } from 'zod';
-import { instantSchema, textSchema } from '../common/schemas.js';
+import { instantSchema } from '../common/schemas.js';
 import type { UserRow } from '../database/schema/users.js';
+import { personNameSchema, phoneInputSchema } from '../people/people.dto.js';
 import {
   MAX_LEAD_DAYS,
-  MAX_NAME_LENGTH,
   MAX_SEND_DELAY_SEC,
   MIN_LEAD_DAYS,
   MIN_SEND_DELAY_SEC,
 } from '../rules/limits.js';
-import { isTimeZoneName } from './time-zone-name.js';
-
-const MAX_PHONE_INPUT_LENGTH = 100;
+import { timeZoneSchema } from './time-zone-schema.js';
 
 export const userSchema = z
   .object({
@@ -31,9 +29,9 @@ export type UserDto = z.infer<typeof userSchema>;
 
 export const updateProfileRequestSchema = z
   .object({
-    displayName: textSchema.trim().min(1).max(MAX_NAME_LENGTH),
-    phoneE164: textSchema.max(MAX_PHONE_INPUT_LENGTH),
-    timeZone: textSchema.refine(isTimeZoneName, 'must be an IANA time zone name'),
+    displayName: personNameSchema.min(1),
+    phoneE164: phoneInputSchema,
+    timeZone: timeZoneSchema,
     sendDelaySec: z.int().min(MIN_SEND_DELAY_SEC).max(MAX_SEND_DELAY_SEC),
     defaultLeadDays: z.int().min(MIN_LEAD_DAYS).max(MAX_LEAD_DAYS),
   })
@@ -42,7 +40,7 @@ export const updateProfileRequestSchema = z
 
 export type UpdateProfileRequest = z.infer<typeof updateProfileRequestSchema>;
 
-export function convertToUserDto(user: UserRow): UserDto {
+export function mapUser(user: UserRow): UserDto {
   return {
     id: user.id,
     email: user.email,

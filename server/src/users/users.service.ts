@@ -5,9 +5,10 @@ import { createValidationError } from '../common/errors/api-error.js';
 import { Database } from '../database/database.js';
 import type { UserRow } from '../database/schema/users.js';
 import { runWithUserLock } from '../database/user-lock.js';
-import { MessageBulkEditService } from '../messages/message-bulk-edit.service.js';
+import { MessageTimeZoneService } from '../messages/message-time-zone.service.js';
+import { createPhoneFieldError, getUserRegion } from '../people/people.js';
 import { MAX_NAME_LENGTH } from '../rules/limits.js';
-import { getPhoneRegion, normalizePhoneNumber } from '../rules/phone-number.js';
+import { normalizePhoneNumber } from '../rules/phone-number.js';
 import { GoogleGrantsService } from './google-grants.service.js';
 import type { UpdateProfileRequest } from './users.dto.js';
 import { UsersRepository } from './users.repository.js';
@@ -18,7 +19,7 @@ export class UsersService {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly googleGrantsService: GoogleGrantsService,
-    private readonly messageBulkEditService: MessageBulkEditService,
+    private readonly messageTimeZoneService: MessageTimeZoneService,
     private readonly usersRepository: UsersRepository,
   ) {}
 
@@ -40,7 +41,7 @@ export class UsersService {
           ? user.phoneE164
           : parseOwnPhoneNumber(request.phoneE164, user);
       if (request.timeZone !== undefined) {
-        await this.messageBulkEditService.moveRepeatsToTimeZone(
+        await this.messageTimeZoneService.moveRepeatsToTimeZone(
           transaction,
           user,
           request.timeZone,
@@ -58,12 +59,9 @@ export class UsersService {
 
 /** A national number is read in the region of the number that it replaces. */
 function parseOwnPhoneNumber(input: string, user: UserRow): string {
-  const region = user.phoneE164 === null ? undefined : getPhoneRegion(user.phoneE164);
-  const result = normalizePhoneNumber(input, region);
+  const result = normalizePhoneNumber(input, getUserRegion(user));
   if (!result.isValid) {
-    throw createValidationError([
-      { field: 'phoneE164', code: result.error, message: 'phoneE164 must be a valid phone number' },
-    ]);
+    throw createValidationError([createPhoneFieldError('phoneE164', result.error)]);
   }
   return result.phoneE164;
 }

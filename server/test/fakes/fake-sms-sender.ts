@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/common/clock.js';
 import type { SmsSender, SmsSendError, SmsSendResult } from '../../src/sms/sms-sender.js';
 
-export interface SentSms {
+interface SentSms {
   to: string;
   body: string;
   reference: string;

@@ -10,7 +10,7 @@ import { buildConfig } from '../factories/config.js';
 import { createFakePorts, type FakePorts } from '../fakes/fake-ports.js';
 import { testDatabaseUrl } from './test-database.js';
 
-export interface TestAppOptions extends Partial<FakePorts> {
+interface TestAppOptions extends Partial<FakePorts> {
   config?: Partial<Config>;
   /** Real adapters that the app uses instead of the fakes. */
   adapters?: Partial<Ports>;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { convertToUserDto } from '../../src/users/users.dto.js';
+import { mapUser } from '../../src/users/users.dto.js';
 import { createSignedInUser } from '../factories/user.js';
 import { createTestApp } from '../support/test-app.js';
 
@@ -27,6 +27,19 @@ describe('PATCH /me', () => {
     expect(response.body).toMatchObject({ phoneE164: '+14155550132' });
   });
 
+  it.each([
+    ['america/new_york', 'America/New_York'],
+    ['Asia/Kolkata', 'Asia/Kolkata'],
+    ['Europe/Kyiv', 'Europe/Kyiv'],
+    ['America/Port-au-Prince', 'America/Port-au-Prince'],
+  ])('stores the timeZone %s as %s', async (timeZone, expectedTimeZone) => {
+    const { api } = await createSignedInUser(await createTestApp());
+
+    const response = await api.patch('/me').send({ timeZone });
+
+    expect(response.body).toMatchObject({ timeZone: expectedTimeZone });
+  });
+
   it('ignores fields that are not part of the profile', async () => {
     const { api, user } = await createSignedInUser(await createTestApp());
 
@@ -34,7 +47,7 @@ describe('PATCH /me', () => {
       .patch('/me')
       .send({ id: 'other', email: 'other@example.com', spreadsheetId: 'other' });
 
-    expect(response.body).toEqual(convertToUserDto(user));
+    expect(response.body).toEqual(mapUser(user));
   });
 
   it.each([

@@ -20,5 +20,3 @@ export const groupMembers = pgTable(
     }).onDelete('cascade'),
   ],
 );
-
-export type GroupMemberRow = typeof groupMembers.$inferSelect;

@@ -22,5 +22,3 @@ export const messageRecipients = pgTable(
     }).onDelete('cascade'),
   ],
 );
-
-export type MessageRecipientRow = typeof messageRecipients.$inferSelect;

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Headers, HttpCode, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Headers, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { SkipThrottle } from '@nestjs/throttler';
 import { Public } from '../../auth/auth.decorators.js';
 import { ApiError } from '../../common/errors/api-error.js';
@@ -36,7 +36,7 @@ export class KannelController {
   }
 
   @Post('inbound')
-  @HttpCode(200)
+  @HttpCode(HttpStatus.OK)
   async receiveText(
     @Query({ schema: inboundQuerySchema }) { secret }: InboundQuery,
     @Headers('x-kannel-from') from: unknown,

@@ -8,7 +8,7 @@ import { MessageWriteRepository } from './message-write.repository.js';
 import { moveScheduleToTimeZone } from './schedule-time-zone.js';
 
 @Injectable()
-export class MessageBulkEditService {
+export class MessageTimeZoneService {
   constructor(
     private readonly clock: Clock,
     private readonly readRepository: MessageReadRepository,
