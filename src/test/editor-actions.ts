@@ -13,8 +13,6 @@ import { fillField, pressButton } from './user-actions';
 jest.mock('expo-router', () => jest.requireActual('./router-mock'));
 jest.mock('expo-router/react-navigation', () => jest.requireActual('./router-mock'));
 
-export { router as routerMock } from 'expo-router';
-
 /** A Friday, at 10:00 in the user's time zone. */
 const CURRENT_TIME = new Date('2027-01-08T10:00-08:00');
 
@@ -47,8 +45,6 @@ export async function renderEditor(
 export async function selectOption(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('radio', { name }));
 }
-
-export { fillField };
 
 export async function pickSendTime(instant: string) {
   await pressButton(/^Send, /);

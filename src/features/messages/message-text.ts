@@ -1,15 +1,14 @@
+import type { Person } from '@/features/contacts/person';
 import type { Profile } from '@/features/profile/use-profile';
-import type { MessageFailure, OccurrenceSummary, Recipient } from '@/lib/api/types';
+import type { MessageFailure, OccurrenceSummary } from '@/lib/api/types';
 import type { DateFormatter } from '@/lib/dates';
 import { formatPersonName } from '@/lib/phone-numbers';
-import { formatCount } from '@/lib/text';
+import { ellipsizeText, formatCount } from '@/lib/text';
 import { renderMessageBody } from '@rules/sms-text';
 
 const MAX_INLINE_LENGTH = 28;
 
-type Addressee = Pick<Recipient, 'name' | 'phoneE164'>;
-
-export function formatRecipientName(recipient: Addressee, profile: Profile): string {
+export function formatRecipientName(recipient: Person, profile: Profile): string {
   return recipient.phoneE164 === profile.phoneE164
     ? 'Me'
     : formatPersonName(recipient, profile.region);
@@ -25,7 +24,7 @@ export function formatPreview({
   body: string;
   taskTitle: string | null;
   deadline?: string | null;
-  firstRecipient: Addressee;
+  firstRecipient: Person;
 }): string {
   const text = renderMessageBody({ body, taskTitle, deadline, recipientName: firstRecipient.name });
   return text.replace(/\s+/g, ' ').trim();
@@ -33,13 +32,7 @@ export function formatPreview({
 
 /** Shortens a title or name that is part of a sentence. */
 export function truncateText(text: string): string {
-  const characters = Array.from(text);
-  return characters.length > MAX_INLINE_LENGTH
-    ? `${characters
-        .slice(0, MAX_INLINE_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : text;
+  return ellipsizeText(text, MAX_INLINE_LENGTH);
 }
 
 export function countDeliveries(occurrence: OccurrenceSummary): number {

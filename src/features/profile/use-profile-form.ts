@@ -1,17 +1,13 @@
 import { z } from 'zod';
 
+import { createNameSchema } from '@/lib/names';
 import { phoneInputSchema } from '@/lib/phone-numbers';
 import { useDraftForm } from '@/lib/use-draft-form';
-import { MAX_NAME_LENGTH } from '@rules/limits';
 
 import { useUpdateProfile } from './api';
 
 const profileFormSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .min(1, 'Enter the name that signs your texts.')
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  displayName: createNameSchema('Enter the name that signs your texts.'),
   phoneE164: phoneInputSchema,
   timeZone: z.string(),
 });

@@ -1,29 +1,28 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
-import { ErrorState, Screen, SkeletonCard } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errors';
+import { Screen, SkeletonCard } from '@/components/ui';
+import { QueryFallback } from '@/lib/api/query-fallback';
 
 import { useUserQuery } from './api';
 import { UserContext } from './use-profile';
 
 /** Renders `children` once the signed-in user is known, from the cache or the server. */
 export function UserProvider({ children }: { children: ReactNode }) {
-  const { data: user, error, refetch } = useUserQuery();
+  const query = useUserQuery();
 
-  if (user) {
-    return <UserContext value={user}>{children}</UserContext>;
+  if (query.data) {
+    return <UserContext value={query.data}>{children}</UserContext>;
   }
   return (
     <Screen>
-      {error ? (
-        <ErrorState
-          title="Couldn’t load your account"
-          description={getErrorMessage(error)}
-          onRetry={() => void refetch()}
+      <ScrollView contentContainerClassName="grow px-5">
+        <QueryFallback
+          query={query}
+          errorTitle="Couldn’t load your account"
+          skeleton={<SkeletonCard className="mt-28" />}
         />
-      ) : (
-        <SkeletonCard className="mx-5 mt-28" />
-      )}
+      </ScrollView>
     </Screen>
   );
 }

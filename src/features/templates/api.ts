@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 
 import { defineCollection, useCollection, useCollectionRecord } from '@/features/sync/collection';
-import { containsSearchWords } from '@/features/sync/record-matching';
 import type { Local } from '@/features/sync/types';
-import { useCreateRecord, useRemoveRecord, useUpdateRecord } from '@/features/sync/write-hooks';
+import { useCreateRecord, useUpdateRecord } from '@/features/sync/write-hooks';
 import type { QueryState } from '@/lib/api/query-state';
 import type { Template } from '@/lib/api/types';
-import { normalizeSearchText } from '@/lib/text';
+import { containsSearchWords, normalizeSearchText } from '@/lib/text';
 
 export const templateCollection = defineCollection({
   name: 'template',
@@ -44,4 +43,3 @@ export function useTemplates(search = ''): QueryState<Local<Template>[]> {
 export const useTemplate = (id: string | undefined) => useCollectionRecord(templateCollection, id);
 export const useCreateTemplate = () => useCreateRecord('template');
 export const useUpdateTemplate = () => useUpdateRecord('template');
-export const useDeleteTemplate = () => useRemoveRecord('template', 'delete');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Template } from '@/lib/api/types';
-import { fillField, renderEditor } from '@/test/editor-actions';
+import { renderEditor } from '@/test/editor-actions';
 import { buildPage, buildTemplate } from '@/test/factories';
-import { pressButton } from '@/test/press-button';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { EditTemplateScreen, NewTemplateScreen } from './template-editor-screen';
 

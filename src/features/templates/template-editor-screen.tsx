@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import { BodyField } from '@/features/messages/body/body-field';
 import { EditorFallbackScreen } from '@/features/messages/editor/editor-fallback-screen';
+import { DeleteRecordButton } from '@/features/sync/delete-record-button';
 import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
 import type { Template } from '@/lib/api/types';
@@ -20,7 +21,6 @@ import { useFirstDefined } from '@/lib/use-first-defined';
 import { useScrollToError } from '@/lib/use-scroll-to-error';
 
 import { useCreateTemplate, useTemplate, useUpdateTemplate } from './api';
-import { DeleteTemplateButton } from './components/delete-template-button';
 import { TemplatePreview } from './components/template-preview';
 import { SAMPLE_MESSAGE } from './sample-message';
 import { templateSchema } from './template-schema';
@@ -72,7 +72,17 @@ function TemplateForm({ template }: { template?: Local<Template> }) {
         <StackHeader
           isModal
           title={template ? 'Edit template' : 'New template'}
-          action={template && <DeleteTemplateButton template={template} onDeleted={closeForm} />}
+          action={
+            template && (
+              <DeleteRecordButton
+                resource="template"
+                id={template.id}
+                name={template.title}
+                description="Messages already scheduled with it won’t change. This can’t be undone."
+                onDeleted={closeForm}
+              />
+            )
+          }
         />
       }
       footer={<Button label="Save template" isLoading={isSaving} onPress={submitForm} />}

@@ -1,13 +1,9 @@
 import { z } from 'zod';
 
 import { bodySchema } from '@/features/messages/body/body-text';
-import { MAX_NAME_LENGTH } from '@rules/limits';
+import { createNameSchema } from '@/lib/names';
 
 export const templateSchema = z.object({
-  title: z
-    .string()
-    .trim()
-    .min(1, 'Give it a title.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+  title: createNameSchema('Give it a title.'),
   body: bodySchema,
 });

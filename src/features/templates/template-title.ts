@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@rules/limits';
+import { sanitizeName } from '@/lib/names';
 import { renderMessageBody } from '@rules/sms-text';
 
 const MAX_WORD_COUNT = 6;
@@ -14,6 +14,5 @@ export function suggestTemplateTitle(body: string): string {
   const words = firstClause.replace(/[{}]/g, '').trim().split(/\s+/).slice(0, MAX_WORD_COUNT);
   const title = words.join(' ').replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 
-  // Slicing can leave the first half of a surrogate pair at the end.
-  return title.slice(0, MAX_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
+  return sanitizeName(title);
 }

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { Template } from '@/lib/api/types';
 import type { StubRequest } from '@/test/api-stub';
-import { fillField, renderEditor, routerMock } from '@/test/editor-actions';
+import { renderEditor } from '@/test/editor-actions';
 import { buildPage, buildTemplate } from '@/test/factories';
-import { pressButton } from '@/test/press-button';
+import { router } from '@/test/router-mock';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { TemplatesScreen } from './templates-screen';
 
@@ -18,7 +19,7 @@ it('offers to create the first template', async () => {
 
   await pressButton('New template');
 
-  expect(routerMock.navigate).toHaveBeenCalledWith('/templates/new');
+  expect(router.navigate).toHaveBeenCalledWith('/templates/new');
 });
 
 it('lists a template from a later page', async () => {

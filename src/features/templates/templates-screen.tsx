@@ -4,18 +4,16 @@ import { View } from 'react-native';
 
 import {
   EmptyState,
-  ErrorState,
   FLOATING_BUTTON_INSET,
   FloatingButton,
   List,
   Screen,
   SearchField,
-  SkeletonCard,
   TabHeader,
 } from '@/components/ui';
 import { OfflineBanner } from '@/features/sync/offline-banner';
 import { SyncFailureBanner } from '@/features/sync/sync-failure-banner';
-import { getErrorMessage } from '@/lib/api/errors';
+import { QueryFallback } from '@/lib/api/query-fallback';
 import type { QueryState } from '@/lib/api/query-state';
 
 import { useTemplates } from './api';
@@ -61,17 +59,8 @@ type ListPlaceholderProps = {
 };
 
 function ListPlaceholder({ query, search, onClearSearch }: ListPlaceholderProps) {
-  if (query.isLoading) {
-    return <SkeletonCard />;
-  }
-  if (query.error) {
-    return (
-      <ErrorState
-        title="Couldn’t load templates"
-        description={getErrorMessage(query.error)}
-        onRetry={() => void query.refetch()}
-      />
-    );
+  if (!query.data) {
+    return <QueryFallback query={query} errorTitle="Couldn’t load templates" />;
   }
   if (search !== '') {
     return (

@@ -1,8 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { fillField, renderEditor } from '@/test/editor-actions';
+import { renderEditor } from '@/test/editor-actions';
 import { buildPage, buildTemplate } from '@/test/factories';
-import { pressButton } from '@/test/press-button';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { NewMessageScreen } from '../editor/new-message-screen';
 

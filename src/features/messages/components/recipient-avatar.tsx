@@ -1,9 +1,9 @@
 import { Avatar } from '@/components/ui';
+import type { Person } from '@/features/contacts/person';
 import { useUser } from '@/features/profile/use-profile';
-import type { Recipient } from '@/lib/api/types';
 
 type RecipientAvatarProps = {
-  recipient: Pick<Recipient, 'name' | 'phoneE164'>;
+  recipient: Person;
   /** Above 1, the avatar represents `recipient` and the others. */
   recipientCount?: number;
 };

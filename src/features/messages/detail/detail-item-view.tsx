@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CardSegment, Icon, SectionHeader, Text, TextButton, Touchable } from '@/components/ui';
 import { useDateFormatter } from '@/features/profile/use-profile';
 import type { Occurrence } from '@/lib/api/types';
-import { formatCount } from '@/lib/text';
+import { formatPersonCount } from '@/lib/text';
 
 import { formatDeliveryCounts } from './delivery-status';
 import type { ResendControl } from './detail-footer';
@@ -18,12 +18,7 @@ type ItemProps<Item> = {
 
 export function DetailItemView({ item, ...props }: ItemProps<DetailItem>) {
   if (item.type === 'recipientsHeader') {
-    return (
-      <SectionHeader
-        title="Recipients"
-        detail={formatCount(item.recipientCount, 'person', 'people')}
-      />
-    );
+    return <SectionHeader title="Recipients" detail={formatPersonCount(item.recipientCount)} />;
   }
   if (item.type === 'occurrenceHeader') {
     return <OccurrenceHeader occurrence={item.occurrence} />;

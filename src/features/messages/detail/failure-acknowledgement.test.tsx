@@ -11,7 +11,6 @@ import { MessageDetailScreen } from './message-detail-screen';
 jest.mock('expo-router', () => ({
   ...jest.requireActual('@/test/router-mock'),
   useLocalSearchParams: () => ({ id: 'message-0' }),
-  useIsFocused: jest.fn(),
 }));
 jest.useFakeTimers();
 

@@ -12,7 +12,7 @@ import {
   DAY_MS,
 } from '@/test/factories';
 import { buildFailedDelivery } from '@/test/failure-factories';
-import { pressButton } from '@/test/press-button';
+import { pressButton } from '@/test/user-actions';
 import { renderWithProviders } from '@/test/render';
 
 import { MessageDetailScreen } from './message-detail-screen';
@@ -20,7 +20,6 @@ import { MessageDetailScreen } from './message-detail-screen';
 jest.mock('expo-router', () => ({
   ...jest.requireActual('@/test/router-mock'),
   useLocalSearchParams: () => ({ id: 'message-0' }),
-  useIsFocused: () => true,
 }));
 jest.useFakeTimers({ now: new Date('2027-01-08T18:00Z') });
 

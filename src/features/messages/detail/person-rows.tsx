@@ -1,7 +1,7 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Badge, type BadgeProps, Text } from '@/components/ui';
+import type { Person } from '@/features/contacts/person';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 import type { Delivery, Recipient } from '@/lib/api/types';
 import { formatPhoneNumber } from '@/lib/phone-numbers';
@@ -15,14 +15,14 @@ export function RecipientRow({ recipient }: { recipient: Recipient }) {
 }
 
 /** A failure shows the number too, since a wrong number is its most likely cause. */
-export const DeliveryRow = memo(function DeliveryRow({ delivery }: { delivery: Delivery }) {
+export function DeliveryRow({ delivery }: { delivery: Delivery }) {
   const status = getDeliveryStatus(delivery, useDateFormatter());
 
   return <PersonRow person={delivery} isNumberShown={isFailure(delivery)} {...status} />;
-});
+}
 
 type PersonRowProps = {
-  person: Pick<Recipient, 'name' | 'phoneE164'>;
+  person: Person;
   isNumberShown: boolean;
   badge?: BadgeProps;
   caption?: string;

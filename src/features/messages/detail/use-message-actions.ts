@@ -4,7 +4,7 @@ import { showSuccessToast, showWarningToast } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 import type { Delivery, Message } from '@/lib/api/types';
 import { navigateBack } from '@/lib/navigation';
-import { formatCount } from '@/lib/text';
+import { formatPersonCount } from '@/lib/text';
 
 import { useCancelMessage, useDeleteMessage, useResendMessage, useSkipOccurrence } from '../api';
 import {
@@ -74,7 +74,7 @@ export function useMessageActions(message: Message) {
   function requestResend(deliveries: Delivery[]) {
     requestAction(getResendConfirmation(deliveries, region), async () => {
       await resendMutation.mutateAsync(id);
-      showSuccessToast(`Resending to ${formatCount(deliveries.length, 'person', 'people')}`);
+      showSuccessToast(`Resending to ${formatPersonCount(deliveries.length)}`);
     });
   }
 

@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Message } from '@/lib/api/types';
 import { type ApiStub, buildErrorReply, type StubHandler } from '@/test/api-stub';
-import { fillField, renderEditor, routerMock, selectOption } from '@/test/editor-actions';
+import { renderEditor, selectOption } from '@/test/editor-actions';
 import { buildInstant, buildMessage } from '@/test/factories';
-import { pressButton } from '@/test/press-button';
+import { router } from '@/test/router-mock';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { EditMessageScreen } from './edit-message-screen';
 
@@ -108,7 +109,7 @@ describe('when the message changes during the edit', () => {
     await pressButton(/^Save for/);
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('New text');
-    expect(routerMock.back).not.toHaveBeenCalled();
+    expect(router.back).not.toHaveBeenCalled();
   });
 
   it('schedules the kept text as a new message after it was sent', async () => {

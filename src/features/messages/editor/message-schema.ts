@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { formatCount } from '@/lib/text';
+import { FIELD_ERROR_MESSAGES } from '@/lib/api/error-messages';
+import { formatPersonCount } from '@/lib/text';
 import { MAX_RECIPIENT_COUNT, MAX_TASK_TITLE_LENGTH } from '@rules/limits';
 import { findMissingPlaceholderFields } from '@rules/sms-text';
 
@@ -9,21 +10,21 @@ import { createScheduleSchema, type ScheduleSchemaOptions } from '../schedule/sc
 import type { DraftRecipient } from './recipients/recipient-list';
 
 const MISSING_FIELD_MESSAGES = {
-  taskTitle: 'Add a task title, or remove {task} from the text.',
-  deadline: 'Add a deadline, or remove {deadline} from the text.',
+  taskTitle: FIELD_ERROR_MESSAGES.placeholder_field_missing,
+  deadline: FIELD_ERROR_MESSAGES['deadline.placeholder_field_missing'],
 };
 
 export const taskTitleSchema = z
   .string()
   .trim()
-  .max(MAX_TASK_TITLE_LENGTH, `Use ${MAX_TASK_TITLE_LENGTH} characters or fewer.`);
+  .max(MAX_TASK_TITLE_LENGTH, FIELD_ERROR_MESSAGES['taskTitle.too_long']);
 
 const recipientsSchema = z
   .array(z.custom<DraftRecipient>())
-  .min(1, 'Add at least one person.')
+  .min(1, FIELD_ERROR_MESSAGES['recipients.required'])
   .superRefine(({ length: recipientCount }, context) => {
     if (recipientCount > MAX_RECIPIENT_COUNT) {
-      const excess = formatCount(recipientCount - MAX_RECIPIENT_COUNT, 'person', 'people');
+      const excess = formatPersonCount(recipientCount - MAX_RECIPIENT_COUNT);
       context.addIssue(
         `One message can go to ${MAX_RECIPIENT_COUNT} people, and this one has ${recipientCount}. Remove ${excess}, or split it into separate messages.`,
       );

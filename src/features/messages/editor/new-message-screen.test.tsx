@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildErrorReply, NETWORK_ERROR_REPLY } from '@/test/api-stub';
-import { fillValidMessage, pickSendTime, renderEditor, routerMock } from '@/test/editor-actions';
+import { fillValidMessage, pickSendTime, renderEditor } from '@/test/editor-actions';
 import { buildMessage, buildPage, buildTemplate } from '@/test/factories';
-import { pressButton } from '@/test/press-button';
+import { router } from '@/test/router-mock';
+import { pressButton } from '@/test/user-actions';
 
 import { NewMessageScreen } from './new-message-screen';
 
@@ -21,7 +22,7 @@ describe('saving', () => {
       sendAt: '2027-01-09T17:00:00.000Z',
       repeat: 'none',
     });
-    expect(routerMock.back).toHaveBeenCalledTimes(1);
+    expect(router.back).toHaveBeenCalledTimes(1);
   });
 
   it('creates one message when the button is pressed again while the editor closes', async () => {
@@ -32,7 +33,7 @@ describe('saving', () => {
     await pressButton(/^Schedule for/);
 
     expect(api.getRequests('POST /messages')).toHaveLength(1);
-    expect(routerMock.back).toHaveBeenCalledTimes(1);
+    expect(router.back).toHaveBeenCalledTimes(1);
   });
 
   it('names every missing field', async () => {
@@ -77,7 +78,7 @@ describe('saving', () => {
     await pressButton(/^Schedule for/);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Short codes/);
-    expect(routerMock.back).not.toHaveBeenCalled();
+    expect(router.back).not.toHaveBeenCalled();
   });
 
   it('says that a message saved offline is not scheduled', async () => {

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fillField, pickSendTime, renderEditor, selectOption } from '@/test/editor-actions';
+import { pickSendTime, renderEditor, selectOption } from '@/test/editor-actions';
 import { buildUser } from '@/test/factories';
-import { pressButton } from '@/test/press-button';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { NewMessageScreen } from './new-message-screen';
 

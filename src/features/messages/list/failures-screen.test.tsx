@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 
 import { createApiStub } from '@/test/api-stub';
 import { buildFailureList } from '@/test/failure-factories';
-import { pressButton } from '@/test/press-button';
+import { pressButton } from '@/test/user-actions';
 import { renderWithProviders } from '@/test/render';
 
 import { FailuresScreen } from './failures-screen';
 
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 
 it('opens the message of a failure', async () => {
   const api = createApiStub();

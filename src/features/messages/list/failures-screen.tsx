@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   CardSegment,
   EmptyState,
-  ErrorState,
   Icon,
   IconTile,
   List,
   Screen,
-  SkeletonCard,
+  SCREEN_PADDING,
   StackHeader,
   Text,
   Touchable,
 } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
-import { getErrorMessage } from '@/lib/api/errors';
+import { QueryFallback } from '@/lib/api/query-fallback';
 import type { QueryState } from '@/lib/api/query-state';
 import type { MessageFailure } from '@/lib/api/types';
 import { navigateBack } from '@/lib/navigation';
@@ -26,6 +26,7 @@ import { formatDayAndTime, formatFailureRecipient, formatPreview } from '../mess
 
 /** Lists the messages that have unacknowledged failures. */
 export function FailuresScreen() {
+  const insets = useSafeAreaInsets();
   const query = useFailures();
   const failures = query.data?.items ?? [];
 
@@ -48,7 +49,7 @@ export function FailuresScreen() {
           ) : null
         }
         ListEmptyComponent={<FailuresPlaceholder query={query} />}
-        bottomInset={48}
+        bottomInset={insets.bottom + SCREEN_PADDING}
         onRefresh={query.refetch}
       />
     </Screen>
@@ -84,17 +85,8 @@ function FailureRow({ failure }: { failure: MessageFailure }) {
 }
 
 function FailuresPlaceholder({ query }: { query: QueryState<unknown> }) {
-  if (query.error) {
-    return (
-      <ErrorState
-        title="Couldn’t load this list"
-        description={getErrorMessage(query.error)}
-        onRetry={() => void query.refetch()}
-      />
-    );
-  }
-  if (query.isLoading) {
-    return <SkeletonCard />;
+  if (!query.data) {
+    return <QueryFallback query={query} errorTitle="Couldn’t load this list" />;
   }
   return (
     <EmptyState

@@ -16,11 +16,7 @@ import { renderWithProviders } from '@/test/render';
 
 import { HomeScreen } from './home-screen';
 
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn() }, useFocusEffect: jest.fn() }));
-jest.mock('@/lib/locale', () => ({
-  ...jest.requireActual('@/lib/locale'),
-  isDeviceClock24Hour: () => false,
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
 jest.useFakeTimers({ now: new Date('2027-01-08T18:00Z') });
 
 function createListApi(messages: Message[], filter: MessageFilter = 'upcoming') {

@@ -18,10 +18,7 @@ type MessageListItemProps = {
   formatter: DateFormatter;
 };
 
-/**
- * Finds the day boundaries by comparing a message with its neighbors. Time zone conversions are
- * slow on Hermes, so they run for the mounted rows only and never for the whole list.
- */
+/** Finds the day boundaries from a message's neighbors, so only mounted rows are converted. */
 export const MessageListItem = memo(function MessageListItem({
   message,
   previousMessage,

@@ -1,5 +1,5 @@
-import { EmptyState, type EmptyStateProps, ErrorState, SkeletonCard } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errors';
+import { EmptyState, type EmptyStateProps, SkeletonCard } from '@/components/ui';
+import { QueryFallback } from '@/lib/api/query-fallback';
 import type { QueryState } from '@/lib/api/query-state';
 import type { MessageFilter } from '@/lib/api/types';
 
@@ -37,17 +37,14 @@ export function MessageListPlaceholder({
   query,
   onCreate,
 }: MessageListPlaceholderProps) {
-  if (query.error) {
+  if (!query.data) {
     return (
-      <ErrorState
-        title="Couldn’t load messages"
-        description={getErrorMessage(query.error)}
-        onRetry={() => void query.refetch()}
+      <QueryFallback
+        query={query}
+        errorTitle="Couldn’t load messages"
+        skeleton={<SkeletonCard rowCount={5} className="mt-11" />}
       />
     );
-  }
-  if (query.isLoading) {
-    return <SkeletonCard rowCount={5} className="mt-11" />;
   }
   if (search) {
     return (

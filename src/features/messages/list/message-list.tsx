@@ -52,7 +52,6 @@ export function MessageList(props: MessageListProps) {
       ListEmptyComponent={<MessageListPlaceholder {...props} />}
       ListFooterComponent={<NextPageFooter query={query} />}
       bottomInset={FLOATING_BUTTON_INSET}
-
       onEndReached={query.fetchNextPage}
       onEndReachedThreshold={2}
       onRefresh={() => Promise.all([query.refetch(), failuresQuery.refetch()])}

@@ -3,8 +3,7 @@ import { useCallback } from 'react';
 import { BackHandler, View } from 'react-native';
 
 import { SearchField, TextButton } from '@/components/ui';
-
-const MAX_SEARCH_LENGTH = 200;
+import { MAX_SEARCH_LENGTH } from '@rules/limits';
 
 type SearchHeaderProps = {
   value: string;

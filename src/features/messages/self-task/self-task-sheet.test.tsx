@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, renderEditor, selectOption } from '@/test/editor-actions';
-import { pressButton } from '@/test/press-button';
+import { renderEditor, selectOption } from '@/test/editor-actions';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { SelfTaskSheet } from './self-task-sheet';
 

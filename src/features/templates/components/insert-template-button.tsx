@@ -1,18 +1,9 @@
 import { useState } from 'react';
 
-import {
-  Divider,
-  EmptyState,
-  ErrorState,
-  PickerSheet,
-  Sheet,
-  SkeletonCard,
-  Touchable,
-} from '@/components/ui';
+import { Divider, EmptyState, PickerSheet, Sheet, Touchable } from '@/components/ui';
 import { FieldToolbarButton } from '@/features/messages/components/field-toolbar';
-import { containsSearchWords } from '@/features/sync/record-matching';
-import { getErrorMessage } from '@/lib/api/errors';
-import { normalizeSearchText } from '@/lib/text';
+import { QueryFallback } from '@/lib/api/query-fallback';
+import { containsSearchWords, normalizeSearchText } from '@/lib/text';
 
 import { useTemplates } from '../api';
 import { TemplateSummary } from './template-summary';
@@ -20,7 +11,8 @@ import { TemplateSummary } from './template-summary';
 const TITLE = 'Insert template';
 
 export function InsertTemplateButton({ onInsert }: { onInsert: (body: string) => void }) {
-  const { data: templates, error, isLoading, refetch } = useTemplates();
+  const query = useTemplates();
+  const { data: templates } = query;
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
 
@@ -37,9 +29,9 @@ export function InsertTemplateButton({ onInsert }: { onInsert: (body: string) =>
           onClose={closeSheet}
           title={TITLE}
           searchLabel="Search templates"
-          searchOptions={(query) =>
+          searchOptions={(search) =>
             templates.filter(({ title, body }) =>
-              containsSearchWords(normalizeSearchText(`${title} ${body}`), query),
+              containsSearchWords(normalizeSearchText(`${title} ${body}`), search),
             )
           }
           getKey={(template) => template.id}
@@ -63,15 +55,7 @@ export function InsertTemplateButton({ onInsert }: { onInsert: (body: string) =>
         />
       ) : (
         <Sheet isOpen={isOpen} onClose={closeSheet} title={TITLE}>
-          {isLoading && <SkeletonCard />}
-          {error && (
-            <ErrorState
-              title="Couldn’t load templates"
-              description={getErrorMessage(error)}
-              onRetry={() => void refetch()}
-            />
-          )}
-          {templates && (
+          {templates ? (
             <EmptyState
               icon="document-text-outline"
               title="No templates yet"
@@ -79,6 +63,8 @@ export function InsertTemplateButton({ onInsert }: { onInsert: (body: string) =>
               action={{ label: 'Back to message', variant: 'secondary', onPress: closeSheet }}
               className="py-5"
             />
+          ) : (
+            <QueryFallback query={query} errorTitle="Couldn’t load templates" />
           )}
         </Sheet>
       )}

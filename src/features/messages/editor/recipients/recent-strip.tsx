@@ -1,16 +1,11 @@
 import { ScrollView, View } from 'react-native';
 
 import { Chip, Text } from '@/components/ui';
-import { getShortName } from '@/features/contacts/person';
+import { getShortName, hasPhoneNumber } from '@/features/contacts/person';
 import { useProfile } from '@/features/profile/use-profile';
 import { formatPersonName } from '@/lib/phone-numbers';
 
-import {
-  addRecipients,
-  hasPhoneNumber,
-  type RecipientsProps,
-  removeRecipient,
-} from './recipient-list';
+import { addRecipients, type RecipientsProps, removeRecipient } from './recipient-list';
 import { useRecents } from '../../api';
 
 /** An added person stays in the strip, so that a second tap cannot land on the next person. */

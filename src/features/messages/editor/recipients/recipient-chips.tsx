@@ -5,7 +5,7 @@ import { getShortName } from '@/features/contacts/person';
 import { useGroups } from '@/features/groups/api';
 import { useProfile } from '@/features/profile/use-profile';
 import type { Group } from '@/lib/api/types';
-import { formatCount } from '@/lib/text';
+import { formatPersonCount } from '@/lib/text';
 
 import {
   listGroupRecipients,
@@ -54,7 +54,7 @@ export function RecipientChips({ recipients, onChange }: RecipientsProps) {
           icon="people"
           label={group.name}
           suffix={`·\u00A0${recipientCount}`}
-          aria-label={`${group.name}, ${formatCount(recipientCount, 'person', 'people')}`}
+          aria-label={`${group.name}, ${formatPersonCount(recipientCount)}`}
           trailingIcon="chevron-down"
           onPress={() => openSheet(group)}
         />

@@ -1,4 +1,4 @@
-import type { Person } from '@/features/contacts/person';
+import { hasPhoneNumber, type Person } from '@/features/contacts/person';
 import type { Group, Recipient } from '@/lib/api/types';
 import { mergeByPhoneNumber } from '@rules/phone-number';
 
@@ -21,10 +21,6 @@ export function addRecipients(
 
 export function removeRecipient(recipients: DraftRecipient[], phoneE164: string): DraftRecipient[] {
   return recipients.filter((recipient) => recipient.phoneE164 !== phoneE164);
-}
-
-export function hasPhoneNumber(people: Person[], phoneE164: string): boolean {
-  return people.some((person) => person.phoneE164 === phoneE164);
 }
 
 /** A recipient who is also a member of another of the message's groups moves to that group. */

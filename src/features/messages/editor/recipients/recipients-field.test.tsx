@@ -1,9 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { Group } from '@/lib/api/types';
-import { fillField, renderEditor } from '@/test/editor-actions';
+import { renderEditor } from '@/test/editor-actions';
 import { buildGroup, buildMember, buildPage, buildRecentContact } from '@/test/factories';
-import { pressButton } from '@/test/press-button';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { NewMessageScreen } from '../new-message-screen';
 

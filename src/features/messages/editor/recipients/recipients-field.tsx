@@ -4,6 +4,7 @@ import { twJoin } from 'tailwind-variants';
 
 import { Card, Field, Icon, showSuccessToast, Text, Touchable } from '@/components/ui';
 import { NumberSheet } from '@/features/contacts/number-sheet';
+import { hasPhoneNumber } from '@/features/contacts/person';
 import { pickContacts } from '@/features/contacts/pick-contacts';
 import { GroupPickerSheet } from '@/features/groups/group-picker-sheet';
 import { useProfile } from '@/features/profile/use-profile';
@@ -12,12 +13,7 @@ import { formatCount } from '@/lib/text';
 
 import { RecentStrip } from './recent-strip';
 import { RecipientChips } from './recipient-chips';
-import {
-  addRecipients,
-  applySelection,
-  hasPhoneNumber,
-  type RecipientsProps,
-} from './recipient-list';
+import { addRecipients, applySelection, type RecipientsProps } from './recipient-list';
 import { FieldToolbar, FieldToolbarButton } from '../../components/field-toolbar';
 
 export function RecipientsField({

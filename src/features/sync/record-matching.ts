@@ -1,1 +1,0 @@
-export { containsSearchWords } from '@/lib/text';

@@ -1,1 +1,0 @@
-export { pressButton } from './user-actions';
