@@ -7,21 +7,21 @@ describe('GoogleSheetStore retries', () => {
     [429, 'rateLimitExceeded'],
     [403, 'userRateLimitExceeded'],
     [503, 'backendError'],
-  ])('a request that fails with %i %s', async (statusCode, reason) => {
+  ])('retries a request that fails with %i %s', async (statusCode, reason) => {
     const { client, faults } = await startGoogleSheetsStub();
     faults.push({ pathSuffix: '/files', statusCode, reason });
 
     expect(await client.findSpreadsheet(null)).toBeNull();
   });
 
-  it('a request that times out', async () => {
+  it('retries a request that times out', async () => {
     const { client, faults } = await startGoogleSheetsStub({ timeoutMs: 1000 });
     faults.push({ pathSuffix: '/files', statusCode: null });
 
     expect(await client.findSpreadsheet(null)).toBeNull();
   });
 
-  it('a create whose reply was lost without creating a second file', async () => {
+  it('creates one file when the response to a create is lost', async () => {
     const { client, faults, files } = await startGoogleSheetsStub();
     faults.push({ pathSuffix: '/spreadsheets', statusCode: 503, isApplied: true });
 
@@ -30,7 +30,7 @@ describe('GoogleSheetStore retries', () => {
     expect([...files.keys()]).toEqual([id]);
   });
 
-  it('a write whose reply was lost without adding its tabs twice', async () => {
+  it('adds each tab once when the response to a write is lost', async () => {
     const { client, faults, getFile } = await startGoogleSheetsStub();
     faults.push({ pathSuffix: ':batchUpdate', statusCode: 503, isApplied: true });
 
@@ -39,7 +39,7 @@ describe('GoogleSheetStore retries', () => {
     expect(getFile(id).tabs).toHaveLength(6);
   });
 
-  it('no cell write, since rows may have moved', async () => {
+  it('does not retry a cell write, since rows may have moved', async () => {
     const { client, faults } = await startGoogleSheetsStub();
     const id = await client.createSpreadsheet();
     faults.push({ pathSuffix: ':batchUpdate', statusCode: 503 });

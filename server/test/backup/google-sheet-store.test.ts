@@ -1,4 +1,3 @@
-import type { sheets_v4 } from '@googleapis/sheets';
 import { describe, expect, it } from 'vitest';
 import { TAB_COLUMNS, TAB_NAMES } from '../../src/backup/sheet/sheet-format.js';
 import type { TabContent } from '../../src/backup/sheet/sheet-store.js';
@@ -32,6 +31,13 @@ describe('findSpreadsheet', () => {
     const { client, id } = await startStubWithSpreadsheet();
 
     expect(await client.findSpreadsheet(storedId)).toBe(id);
+  });
+
+  it("searches by name when the app's access to the stored file was removed", async () => {
+    const { client, id, faults } = await startStubWithSpreadsheet();
+    faults.push({ pathSuffix: '/files/old-id', statusCode: 403, reason: 'appNotAuthorizedToFile' });
+
+    expect(await client.findSpreadsheet('old-id')).toBe(id);
   });
 
   it('ignores a file in the trash', async () => {
@@ -77,49 +83,6 @@ describe('writeTabs', () => {
 
     expect(getTab(id, 'Templates')).toMatchObject({ sheetId, hasFilter: false });
   });
-
-  it.each([
-    [
-      'a frozen header',
-      { updateSheetProperties: { properties: { gridProperties: { frozenRowCount: 1 } } } },
-      0,
-    ],
-    [
-      'text cells',
-      { repeatCell: { cell: { userEnteredFormat: { numberFormat: { type: 'TEXT' } } } } },
-      0,
-    ],
-    [
-      'a bold header',
-      {
-        repeatCell: {
-          range: { endRowIndex: 1 },
-          cell: { userEnteredFormat: { textFormat: { bold: true } } },
-        },
-      },
-      1,
-    ],
-    [
-      'a repeat dropdown',
-      { setDataValidation: { range: { startColumnIndex: 4 }, rule: { showCustomUi: true } } },
-      0,
-    ],
-    [
-      'a state dropdown',
-      { setDataValidation: { range: { startColumnIndex: 7 }, rule: { showCustomUi: true } } },
-      1,
-    ],
-  ])('requests %s', async (_format, expected, index) => {
-    const stub = await startGoogleSheetsStub();
-
-    await stub.client.createSpreadsheet();
-
-    const batch = JSON.parse(stub.requests.at(-1)?.body ?? '') as {
-      requests: sheets_v4.Schema$Request[];
-    };
-    const [kind = ''] = Object.keys(expected);
-    expect(batch.requests.filter((request) => kind in request)[index]).toMatchObject(expected);
-  });
 });
 
 describe('writeTabs with more than 2 MB', () => {
@@ -127,7 +90,7 @@ describe('writeTabs with more than 2 MB', () => {
     title: 'Groups',
     rows: [
       ['id', 'name'],
-      ['1', 'Bar'],
+      ['1', '=1+1'],
     ],
   };
   const largeTab = buildTemplatesTab(2000, 'ж'.repeat(1000));

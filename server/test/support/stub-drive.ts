@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import type { sheets_v4 } from '@googleapis/sheets';
 import {
@@ -38,6 +39,11 @@ export function executeRequest(
     return { sheets: file.tabs.map(({ sheetId, title }) => ({ properties: { sheetId, title } })) };
   }
   if (action === '/values:batchGet') return readRanges(file, url.searchParams);
+
+  assert(
+    !requestBody.data || requestBody.valueInputOption === 'RAW',
+    'valueInputOption must be RAW',
+  );
 
   // A batch is atomic, and succeeds on a file in the trash.
   const tabs = structuredClone(file.tabs);

@@ -3,6 +3,7 @@ import type { sheets_v4 } from '@googleapis/sheets';
 import type { CellValue } from '../../src/backup/sheet/sheet-format.js';
 
 const MAX_CELL_LENGTH = 50_000;
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** One tab of the Sheets stub. The functions below throw where Google would answer 400. */
 export interface StubTab {
@@ -77,17 +78,18 @@ export function applyRequest(tabs: StubTab[], request: sheets_v4.Schema$Request)
   }
 }
 
-/** Supports a range of one column, such as `'Templates'!A2:A`. */
+/** Supports a range that is the first cell of its rows, or of its one column. */
 export function applyValueRange(
   tabs: StubTab[],
-  { range, values }: sheets_v4.Schema$ValueRange,
+  { range, majorDimension, values }: sheets_v4.Schema$ValueRange,
 ): void {
-  const [, title = '', letters = '', rowNumber] = /^(.+)!([A-Z]+)(\d+):\2$/.exec(range ?? '') ?? [];
+  const [, title = '', letters = '', rowNumber] = /^(.+)!([A-Z]+)(\d+)$/.exec(range ?? '') ?? [];
   const columnNumber = Array.from(letters).reduce(
-    (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
+    (sum, letter) => sum * ALPHABET.length + ALPHABET.indexOf(letter) + 1,
     0,
   );
-  const rows = (values?.[0] ?? []).map((value: CellValue) => [value]);
+  const cells: CellValue[][] = values ?? [];
+  const rows = majorDimension === 'COLUMNS' ? cells.flat().map((cell) => [cell]) : cells;
   setValues(getTabByRange(tabs, title), Number(rowNumber) - 1, columnNumber - 1, rows);
 }
 

@@ -5,7 +5,10 @@ export function quoteTabTitle(title: string): string {
   return `'${title.replaceAll("'", "''")}'`;
 }
 
-/** Joins vertically adjacent cells into one range, which keeps a large request small. */
+/**
+ * Joins vertically adjacent cells into one range, which keeps a large request small. In a write,
+ * a range of one cell is the position at which the values start.
+ */
 export function buildValueRanges(cells: readonly CellWrite[]): sheets_v4.Schema$ValueRange[] {
   const valueRanges: sheets_v4.Schema$ValueRange[] = [];
   const lastRangeByColumn = new Map<string, { startRowIndex: number; values: string[] }>();
@@ -20,7 +23,7 @@ export function buildValueRanges(cells: readonly CellWrite[]): sheets_v4.Schema$
     const values = [cell.value];
     lastRangeByColumn.set(column, { startRowIndex: cell.rowIndex, values });
     valueRanges.push({
-      range: `${column}${cell.rowIndex + 1}:${formatColumnLetters(cell.columnIndex)}`,
+      range: `${column}${cell.rowIndex + 1}`,
       majorDimension: 'COLUMNS',
       values: [values],
     });

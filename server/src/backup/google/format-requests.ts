@@ -21,7 +21,7 @@ const DROPDOWN_VALUES: Partial<Record<ColumnName<TabName>, readonly string[]>> =
   state: messageStateEnum.enumValues,
 };
 
-/** Sizes the grid for `tab` and replaces the user's filter, merges and formats with the defaults. */
+/** Sizes the grid for `tab` and resets its filter, merges, formats and hidden rows and columns. */
 export function buildFormatRequests(sheetId: number, tab: TabContent): sheets_v4.Schema$Request[] {
   const columns = TAB_COLUMNS[tab.title];
   const range = { sheetId };
@@ -37,10 +37,7 @@ export function buildFormatRequests(sheetId: number, tab: TabContent): sheets_v4
     {
       updateSheetProperties: {
         properties: { sheetId, title: tab.title, gridProperties },
-        fields: [
-          'title',
-          ...Object.keys(gridProperties).map((key) => `gridProperties.${key}`),
-        ].join(),
+        fields: 'title,gridProperties(rowCount,columnCount,frozenRowCount,frozenColumnCount)',
       },
     },
     {
@@ -57,6 +54,13 @@ export function buildFormatRequests(sheetId: number, tab: TabContent): sheets_v4
         fields: 'userEnteredFormat.textFormat.bold',
       },
     },
+    {
+      updateDimensionProperties: {
+        range: { sheetId, dimension: 'ROWS' },
+        properties: { hiddenByUser: false },
+        fields: 'hiddenByUser',
+      },
+    },
     ...columns.flatMap((column, columnIndex) => buildColumnRequests(sheetId, column, columnIndex)),
   ];
 }
@@ -68,8 +72,11 @@ function buildColumnRequests(
 ): sheets_v4.Schema$Request[] {
   const updateDimensionProperties = {
     range: { sheetId, dimension: 'COLUMNS', startIndex: columnIndex, endIndex: columnIndex + 1 },
-    properties: { pixelSize: COLUMN_WIDTHS_PX[column] ?? DEFAULT_COLUMN_WIDTH_PX },
-    fields: 'pixelSize',
+    properties: {
+      pixelSize: COLUMN_WIDTHS_PX[column] ?? DEFAULT_COLUMN_WIDTH_PX,
+      hiddenByUser: false,
+    },
+    fields: 'pixelSize,hiddenByUser',
   };
   const values = DROPDOWN_VALUES[column]?.map((userEnteredValue) => ({ userEnteredValue }));
   if (!values) return [{ updateDimensionProperties }];

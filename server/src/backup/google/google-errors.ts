@@ -21,8 +21,10 @@ const REAUTH_REASONS = [
 /** Drive reports an exceeded rate limit with status 403. */
 const RATE_LIMIT_REASONS = ['rateLimitExceeded', 'userRateLimitExceeded'];
 
-export function isNotFoundError(error: unknown): boolean {
-  return error instanceof gaxios.GaxiosError && error.status === 404;
+/** Whether the file was deleted, or this app's access to that one file was removed. */
+export function isFileUnavailableError(error: unknown): boolean {
+  if (!(error instanceof gaxios.GaxiosError)) return false;
+  return error.status === 404 || listReasons(error).includes('appNotAuthorizedToFile');
 }
 
 export function isRetryableError(error: unknown): boolean {

@@ -5,14 +5,16 @@ import { addMissingTabs, buildEmptyTab } from '../sheet/sheet-content.js';
 import { isTitleOfDataTab, SPREADSHEET_NAME, TAB_NAMES } from '../sheet/sheet-format.js';
 import type { CellWrite, SheetClient, SheetTab, TabContent } from '../sheet/sheet-store.js';
 import { buildValueRanges, quoteTabTitle } from './a1-ranges.js';
-import { convertGoogleError, isNotFoundError, isRetryableError } from './google-errors.js';
+import { convertGoogleError, isFileUnavailableError, isRetryableError } from './google-errors.js';
 import {
-  buildChunkRequest,
-  buildReplaceRequests,
   buildStagingCleanupRequests,
   buildStagingTabRequests,
+  buildStagingValueRanges,
+} from './staging-requests.js';
+import {
+  buildReplaceRequests,
   createSheetId,
-  splitIntoChunks,
+  fitsOneRequest,
   type TabProperties,
 } from './write-requests.js';
 
@@ -80,8 +82,7 @@ export class GoogleSheetClient implements SheetClient {
   async writeTabs(spreadsheetId: string, requestedTabs: TabContent[]): Promise<void> {
     const initialTabs = await this.runWithRetry(() => this.listTabs(spreadsheetId));
     const tabs = addMissingTabs(requestedTabs, initialTabs);
-    const chunks = await splitIntoChunks(tabs);
-    if (chunks.length <= 1) {
+    if (fitsOneRequest(tabs)) {
       return this.updateTabs(spreadsheetId, (existing) => [
         ...buildReplaceRequests(tabs, existing),
         ...buildStagingCleanupRequests(existing),
@@ -94,9 +95,8 @@ export class GoogleSheetClient implements SheetClient {
     await this.updateTabs(spreadsheetId, (existing) =>
       buildStagingTabRequests(stagingId, tabs, existing),
     );
-    for (const chunk of chunks) {
-      const requests = [buildChunkRequest(stagingId, chunk)];
-      await this.runWithRetry(() => this.sendBatch(spreadsheetId, requests));
+    for (const valueRange of await buildStagingValueRanges(tabs)) {
+      await this.runWithRetry(() => this.updateValues(spreadsheetId, [valueRange]));
     }
     await this.updateTabs(spreadsheetId, (existing) =>
       buildReplaceRequests(tabs, existing, stagingId),
@@ -106,9 +106,8 @@ export class GoogleSheetClient implements SheetClient {
 
   /** Not retried: the user may move rows during the backoff, which invalidates the positions. */
   async writeCells(spreadsheetId: string, cells: CellWrite[]): Promise<void> {
-    const requestBody = { valueInputOption: 'RAW', data: buildValueRanges(cells) };
     try {
-      await this.spreadsheets.values.batchUpdate({ spreadsheetId, requestBody });
+      await this.updateValues(spreadsheetId, buildValueRanges(cells));
     } catch (error) {
       throw convertGoogleError(error);
     }
@@ -120,7 +119,7 @@ export class GoogleSheetClient implements SheetClient {
       const { data } = await this.files.get({ fileId, fields: 'trashed' });
       return data.trashed !== true;
     } catch (error) {
-      if (isNotFoundError(error)) return false;
+      if (isFileUnavailableError(error)) return false;
       throw error;
     }
   }
@@ -148,17 +147,20 @@ export class GoogleSheetClient implements SheetClient {
     spreadsheetId: string,
     buildRequests: (existingTabs: TabProperties[]) => sheets_v4.Schema$Request[],
   ): Promise<void> {
-    return this.runWithRetry(async () =>
-      this.sendBatch(spreadsheetId, buildRequests(await this.listTabs(spreadsheetId))),
-    );
+    return this.runWithRetry(async () => {
+      const requests = buildRequests(await this.listTabs(spreadsheetId));
+      if (requests.length === 0) return;
+      await this.spreadsheets.batchUpdate({ spreadsheetId, requestBody: { requests } });
+    });
   }
 
-  private async sendBatch(
+  /** `RAW` stores each string as text, never as a formula, a number or a date. */
+  private async updateValues(
     spreadsheetId: string,
-    requests: sheets_v4.Schema$Request[],
+    data: sheets_v4.Schema$ValueRange[],
   ): Promise<void> {
-    if (requests.length === 0) return;
-    await this.spreadsheets.batchUpdate({ spreadsheetId, requestBody: { requests } });
+    const requestBody = { valueInputOption: 'RAW', data };
+    await this.spreadsheets.values.batchUpdate({ spreadsheetId, requestBody });
   }
 
   private async runWithRetry<Result>(
