@@ -87,9 +87,8 @@ async function readTab(directory: string, title: string): Promise<SheetTab> {
   if (!isUtf8(content)) {
     throw new ApiError('validation_failed', `${fileName} must be saved as UTF-8`);
   }
-  // Papa Parse expects one kind of line ending, and a final one skews its choice of delimiter.
-  const text = content.toString().replace(/\r\n?/g, '\n').replace(/\n+$/, '');
-  const { data, errors } = Papa.parse<string[]>(text);
+  // Papa Parse expects one kind of line ending, and reads a final one as an empty row.
+  const { data, errors } = Papa.parse<string[]>(content.toString().replace(/\r(?=\n)|\n$/g, ''));
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     const rowNumber = (quoteError.row ?? 0) + 1;

@@ -1,12 +1,21 @@
 import { describe, expect, it } from 'vitest';
+import type { DeviceContact } from '../../src/backup/backup.dto.js';
 import { buildTemplateRecord } from '../factories/account-records.js';
-import { createBackedUpAccount, createBackupAccount } from '../support/backup-account.js';
+import {
+  type BackupAccount,
+  createBackedUpAccount,
+  createBackupAccount,
+} from '../support/backup-account.js';
 
 const CONTACT = {
   id: 'c1',
   name: 'Priya',
   phones: [{ label: 'mobile', number: '(415) 555-0132' }],
 };
+
+function backUpContacts({ api }: BackupAccount, contacts: DeviceContact[] = [CONTACT]) {
+  return api.post('/contacts/backup').send({ contacts });
+}
 
 describe('POST /contacts/backup', () => {
   it('writes a row per number, as stored on the device', async () => {
@@ -16,7 +25,7 @@ describe('POST /contacts/backup', () => {
       { id: 'c2', name: 'No number', phones: [] },
     ];
 
-    await account.api.post('/contacts/backup').send({ contacts }).expect(200);
+    await backUpContacts(account, contacts).expect(200);
 
     expect(account.readRows('Contacts')).toEqual([
       { id: 'c1', name: 'Priya', label: 'mobile', phone: '(415) 555-0132' },
@@ -29,7 +38,7 @@ describe('POST /contacts/backup', () => {
     const account = await createBackupAccount();
     const contacts = [{ ...CONTACT, name: 'a'.repeat(50_001) }];
 
-    await account.api.post('/contacts/backup').send({ contacts }).expect(200);
+    await backUpContacts(account, contacts).expect(200);
 
     expect(account.readRows('Contacts')[0]?.name).toHaveLength(50_000);
   });
@@ -38,10 +47,7 @@ describe('POST /contacts/backup', () => {
     const account = await createBackedUpAccount({ templates: [buildTemplateRecord()] });
     account.editFirstRow('Templates', { body: 'Edited' });
 
-    await account.api
-      .post('/contacts/backup')
-      .send({ contacts: [CONTACT] })
-      .expect(200);
+    await backUpContacts(account).expect(200);
 
     const response = await account.api.post('/backup');
     expect(response.body).toMatchObject({ code: 'sheet_modified' });
@@ -49,10 +55,7 @@ describe('POST /contacts/backup', () => {
 
   it('is kept by a later backup', async () => {
     const account = await createBackupAccount({ templates: [buildTemplateRecord()] });
-    await account.api
-      .post('/contacts/backup')
-      .send({ contacts: [CONTACT] })
-      .expect(200);
+    await backUpContacts(account).expect(200);
 
     await account.backUp();
 
@@ -60,14 +63,11 @@ describe('POST /contacts/backup', () => {
   });
 
   it('does not set lastBackupAt', async () => {
-    const { api } = await createBackupAccount();
+    const account = await createBackupAccount();
 
-    await api
-      .post('/contacts/backup')
-      .send({ contacts: [CONTACT] })
-      .expect(200);
+    await backUpContacts(account).expect(200);
 
-    const response = await api.get('/me');
+    const response = await account.api.get('/me');
     expect(response.body).toMatchObject({ lastBackupAt: null });
   });
 
@@ -76,10 +76,10 @@ describe('POST /contacts/backup', () => {
     [20_000, 200],
     [20_001, 400],
   ])('answers %i contacts with %i', async (contactCount, expectedStatus) => {
-    const { api } = await createBackupAccount();
+    const account = await createBackupAccount();
     const contacts = Array.from({ length: contactCount }, () => CONTACT);
 
-    const response = await api.post('/contacts/backup').send({ contacts });
+    const response = await backUpContacts(account, contacts);
 
     expect(response.status).toBe(expectedStatus);
   });

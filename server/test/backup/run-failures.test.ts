@@ -9,7 +9,7 @@ function failCall(): never {
   throw new ApiError('google_unavailable', 'Google request failed: 503');
 }
 
-function loseReply(performCall: () => unknown): never {
+function dropResponse(performCall: () => unknown): never {
   performCall();
   return failCall();
 }
@@ -44,9 +44,9 @@ describe('a failed backup', () => {
     },
   );
 
-  it("can be repeated after Google's reply to the write was lost", async () => {
+  it("can be repeated after Google's response to the write was lost", async () => {
     const { app, api } = await createSilentAccount();
-    app.sheetStore.interceptNextCall('writeTabs', loseReply);
+    app.sheetStore.interceptNextCall('writeTabs', dropResponse);
     await api.post('/backup').expect(503);
 
     const response = await api.post('/backup');
@@ -78,7 +78,7 @@ describe('a failed restore', () => {
 
   it('can be repeated with the same planHash after the ids were written', async () => {
     const { account, planHash } = await createAccountWithNewGroup();
-    account.app.sheetStore.interceptNextCall('writeCells', loseReply);
+    account.app.sheetStore.interceptNextCall('writeCells', dropResponse);
     await account.confirmRestore(planHash).expect(503);
 
     await account.confirmRestore(planHash).expect(200);

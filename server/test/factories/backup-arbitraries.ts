@@ -5,7 +5,7 @@ import { computeNewSchedule } from '../../src/messages/schedule-edit.js';
 import { REPEATS } from '../../src/messages/schedule.js';
 import { buildGroupRecord, buildMessageRecord, buildTemplateRecord } from './account-records.js';
 
-const ZONES = ['UTC', 'America/New_York', 'Asia/Kolkata', 'Australia/Lord_Howe'];
+const TIME_ZONES = ['UTC', 'America/New_York', 'Asia/Kolkata', 'Australia/Lord_Howe'];
 const PHONES = ['+14155550132', '+14155550133', '+16592345678', '+6592345678', '+491717654321'];
 
 const text = fc.oneof(
@@ -65,7 +65,7 @@ function createRecordsArbitrary(timeZone: string): fc.Arbitrary<AccountRecords> 
 }
 
 export const accountArbitrary = fc
-  .constantFrom(...ZONES)
+  .constantFrom(...TIME_ZONES)
   .chain((timeZone) =>
     createRecordsArbitrary(timeZone).map((records) => ({ ...records, user: { timeZone } })),
   );

@@ -32,11 +32,11 @@ export function getParentColumn(peopleTable: Table): ParentColumn {
 export function indexParents<Entity>(
   storedRecords: readonly Entity[],
   plannedRows: readonly PlannedRow<Entity>[],
-  describeRecord: (record: Entity) => Omit<Parent, 'isNew' | 'rowNumber'>,
+  mapToParent: (record: Entity) => Omit<Parent, 'isNew' | 'rowNumber'>,
 ): Map<string, Parent> {
   const parents = new Map<string, Parent>();
   for (const record of storedRecords) {
-    const parent = { isNew: false, rowNumber: null, ...describeRecord(record) };
+    const parent = { isNew: false, rowNumber: null, ...mapToParent(record) };
     parents.set(parent.id, parent);
   }
   for (const { row, outcome } of plannedRows) {

@@ -56,16 +56,16 @@ export async function planPeople(
 
     const { value: person, error } = parsePersonCells(id, cells, stored?.person, parsePhone);
     if (error) return { error };
-    if (stored) return describePersonChange(parent, person, stored.person);
+    if (stored) return buildPersonChange(parent, person, stored.person);
     if (alreadyScheduledPhones?.get(parent.id)?.has(person.phoneE164)) {
       return { error: { code: 'already_scheduled', column: 'phone' } };
     }
 
     // A row without a known id stands for the stored person with its number, unless another does.
     const match = parent.storedPeople.find(({ phoneE164 }) => phoneE164 === person.phoneE164);
-    if (!match || claimedIds.has(match.id)) return describePersonChange(parent, person, undefined);
+    if (!match || claimedIds.has(match.id)) return buildPersonChange(parent, person, undefined);
     claimedIds.add(match.id);
-    return describePersonChange(parent, { ...match, name: person.name || match.name }, match);
+    return buildPersonChange(parent, { ...match, name: person.name || match.name }, match);
   });
   return mergePeople(plannedRows, getParentColumn(table));
 }
@@ -100,7 +100,7 @@ function parseSourceGroupCell(
   return isUuid(key) ? { value: key } : { error: { code: 'invalid_source_group' } };
 }
 
-function describePersonChange(
+function buildPersonChange(
   parent: Parent,
   person: Person,
   stored: Person | undefined,

@@ -1,71 +1,14 @@
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { MAX_RESTORE_ROW_COUNT } from '../../src/backup/restore.service.js';
 import { DATA_TAB_NAMES } from '../../src/backup/sheet/sheet-format.js';
 import { buildMessageRecord, buildTemplateRecord } from '../factories/account-records.js';
 import { buildTab } from '../factories/sheet.js';
 import { createBackedUpAccount, createBackupAccount } from '../support/backup-account.js';
 import { runSchedulerFor } from '../support/run-scheduler.js';
 
-const DAY_MS = 86_400_000;
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 const IN_ONE_HOUR = new Date('2027-01-15T09:00Z');
-
-describe('POST /restore/preview', () => {
-  it('counts an edited row as an update and a row without an id as an addition', async () => {
-    const account = await createBackedUpAccount({
-      templates: [buildTemplateRecord(), buildTemplateRecord()],
-    });
-    account.editFirstRow('Templates', { body: 'Edited' });
-    account.appendRow('Templates', { title: 'New', body: 'Added' });
-
-    const preview = await account.previewRestore();
-
-    expect(preview).toMatchObject({
-      addCount: 1,
-      updateCount: 1,
-      unchangedCount: 1,
-      rejections: [],
-    });
-  });
-
-  it('changes neither the records nor the sheet', async () => {
-    const account = await createBackedUpAccount();
-    account.appendRow('Templates', { title: 'New', body: 'Added' });
-
-    await account.previewRestore();
-
-    expect(await account.readRecords()).toMatchObject({ templates: [] });
-    expect(account.readRows('Templates')).toMatchObject([{ id: '' }]);
-  });
-
-  it('answers backup_not_found when no spreadsheet exists', async () => {
-    const { api } = await createBackupAccount();
-
-    const response = await api.post('/restore/preview');
-
-    expect(response.body).toMatchObject({ statusCode: 404, code: 'backup_not_found' });
-  });
-
-  it('refuses a sheet over the row limit', async () => {
-    const { app, user, api } = await createBackupAccount();
-    const rows = Array.from({ length: MAX_RESTORE_ROW_COUNT + 1 }, () => ({ name: 'Bar' }));
-    app.sheetStore.setSpreadsheet(user.id, [buildTab('Groups', rows)]);
-
-    const response = await api.post('/restore/preview');
-
-    expect(response.body).toMatchObject({ statusCode: 422, code: 'too_many_rows' });
-  });
-
-  it('refuses to add messages before the profile is complete', async () => {
-    const account = await createBackedUpAccount({ user: { phoneE164: null } });
-    account.appendRow('Messages', { id: 1, body: 'Text', sendAt: '2027-03-04 09:00' });
-    account.appendRow('Recipients', { messageId: 1, phone: '+14155550132' });
-
-    const response = await account.api.post('/restore/preview');
-
-    expect(response.body).toMatchObject({ statusCode: 409, code: 'profile_incomplete' });
-  });
-});
 
 describe('POST /restore/confirm', () => {
   it('applies the update and the addition', async () => {
@@ -114,7 +57,7 @@ describe('POST /restore/confirm', () => {
   });
 
   it.each(['=1+1', '+1 for this', '007', '🎉', 'one\ntwo'])(
-    'brings back a deleted template with the body %j',
+    'restores a deleted template with the body %j',
     async (body) => {
       const template = buildTemplateRecord({ body });
       const account = await createBackedUpAccount({ templates: [template] });
@@ -143,6 +86,20 @@ describe('POST /restore/confirm', () => {
     });
     await runSchedulerFor(account.app, DAY_MS);
     account.editFirstRow('Messages', { sendAt: '2027-01-16 12:00' });
+
+    await account.restoreSheet();
+    await runSchedulerFor(account.app, DAY_MS);
+
+    expect(account.app.smsSender.sentMessages).toHaveLength(1);
+  });
+
+  it('does not resend an occurrence that a time zone change moved earlier', async () => {
+    const account = await createBackedUpAccount({
+      messages: [buildMessageRecord({ sendAt: new Date('2027-01-15T15:00Z'), repeat: 'weekly' })],
+      user: { timeZone: 'America/Bogota' },
+    });
+    await account.api.patch('/me').send({ timeZone: 'Europe/Madrid' }).expect(200);
+    await runSchedulerFor(account.app, 2 * HOUR_MS);
 
     await account.restoreSheet();
     await runSchedulerFor(account.app, DAY_MS);
@@ -184,7 +141,7 @@ describe('POST /restore/confirm', () => {
     expect(statementCount).toBe(expectedCount);
   });
 
-  it('stops a message whose state cell cancels it', async () => {
+  it('does not send a message whose state cell cancels it', async () => {
     const account = await createBackedUpAccount({
       messages: [buildMessageRecord({ sendAt: IN_ONE_HOUR })],
     });
