@@ -28,6 +28,7 @@ function RootStack() {
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(app)" />
+        <Stack.Screen name="+not-found" />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>
         <Stack.Screen name="sign-in" />

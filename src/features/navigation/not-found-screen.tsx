@@ -9,7 +9,7 @@ export function NotFoundScreen() {
         icon="help"
         title="There’s nothing here"
         description="That link doesn’t lead anywhere in Sendcue."
-        action={{ label: 'Go to messages', onPress: () => router.replace('/') }}
+        action={{ label: 'Go to messages', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );
