@@ -66,25 +66,28 @@ test('a pending message that is cancelled never reaches the server', async ({
   expect(await listServerMessages(account)).toEqual([]);
 });
 
-test('a cancel made offline warns that the message will still send', async ({
-  page,
-  account,
-  openHome,
-}) => {
-  await openHome();
-  await composeMessage(page, 'Pick up the keys.');
-  await setOffline(page, true);
-  await openMessage(page, RECIPIENT.name);
+test.describe('a cancel made offline', () => {
+  const WARNING_TEXT = 'Will still send unless you reconnect';
 
-  await page.getByRole('button', { name: 'Cancel message' }).click();
-  await confirmSheet(page, 'Cancel message');
+  test.beforeEach(async ({ page, openHome }) => {
+    await openHome();
+    await composeMessage(page, 'Pick up the keys.');
+    await setOffline(page, true);
+    await openMessage(page, RECIPIENT.name);
+    await page.getByRole('button', { name: 'Cancel message' }).click();
+    await confirmSheet(page, 'Cancel message');
+  });
 
-  await expect(getVisibleText(page, 'Will still send unless you reconnect')).toBeVisible();
+  test('warns that the message will still send', async ({ page }) => {
+    await expect(getVisibleText(page, WARNING_TEXT)).toBeVisible();
+  });
 
-  await setOffline(page, false);
+  test('reaches the server on reconnect', async ({ page, account }) => {
+    await setOffline(page, false);
 
-  await expect(getVisibleText(page, 'Will still send unless you reconnect')).toBeHidden();
-  expect(await listServerMessages(account)).toMatchObject([{ state: 'cancelled' }]);
+    await expect(getVisibleText(page, WARNING_TEXT)).toBeHidden();
+    expect(await listServerMessages(account)).toMatchObject([{ state: 'cancelled' }]);
+  });
 });
 
 test('a queued message whose time has passed asks for a new time', async ({
@@ -138,26 +141,29 @@ test('a group made offline can be used by a message made offline', async ({
     .toMatchObject([{ firstRecipient: { ...RECIPIENT, sourceGroupId: group.id } }]);
 });
 
-test('a restart with the API unreachable keeps the session, cache and queue', async ({
-  page,
-  account,
-  openHome,
-}) => {
-  await account.post('/templates', { title: 'Timesheets', body: 'Due at noon.' });
-  await openHome();
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Due at noon.'));
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await composeMessage(page, 'Pick up the keys.');
+test.describe('a restart with the API unreachable', () => {
+  test.beforeEach(async ({ page, account, openHome }) => {
+    await account.post('/templates', { title: 'Timesheets', body: 'Due at noon.' });
+    await openHome();
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Due at noon.'));
+    await page.route(`${API_URL}/**`, (route) => route.abort());
+    await composeMessage(page, 'Pick up the keys.');
+    await page.reload();
+    await expect(getVisibleText(page, 'Offline')).toBeVisible();
+  });
 
-  await page.reload();
+  test('keeps the session and the cache', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Templates' }).click();
 
-  await expect(getVisibleText(page, 'Offline')).toBeVisible();
-  await expect(getMessageRow(page, RECIPIENT.name)).toContainText('Pending sync');
-  await page.getByRole('tab', { name: 'Templates' }).click();
-  await expect(getVisibleText(page, 'Timesheets')).toBeVisible();
+    await expect(getVisibleText(page, 'Timesheets')).toBeVisible();
+  });
 
-  await page.unrouteAll();
+  test('keeps the queue until the API answers', async ({ page, account }) => {
+    await expect(getMessageRow(page, RECIPIENT.name)).toContainText('Pending sync');
 
-  await expect(getVisibleText(page, 'Offline')).toBeHidden();
-  await expect.poll(() => listServerMessages(account)).toHaveLength(1);
+    await page.unrouteAll();
+
+    await expect(getVisibleText(page, 'Offline')).toBeHidden();
+    await expect.poll(() => listServerMessages(account)).toHaveLength(1);
+  });
 });

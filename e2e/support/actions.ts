@@ -11,7 +11,7 @@ export async function signIn(page: Page, email: string) {
 }
 
 /** Fills the open date picker. */
-export async function pickDate(page: Page, instant: Date) {
+async function pickDate(page: Page, instant: Date) {
   const dateField = page.getByRole('textbox', { name: 'Date', exact: true });
   await dateField.fill(format(new TZDate(instant, TIME_ZONE), 'yyyy-MM-dd'));
   await page

@@ -37,6 +37,10 @@ export function buildErrorReply(
   });
 }
 
+export function delayReply<Reply>(reply: Reply, delayMs: number): Promise<Reply> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs, reply));
+}
+
 export type ApiStub = ReturnType<typeof createApiStub>;
 
 /** Answers requests in place of the network. A route is written as `GET /messages/:id`. */

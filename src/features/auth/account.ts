@@ -13,6 +13,7 @@ import { startConnectivityMonitor } from '@/features/sync/connectivity';
 import { createMutationQueue } from '@/features/sync/queue/mutation-queue';
 import { templateCollection } from '@/features/templates/api';
 import { createApiClient } from '@/lib/api/client';
+import { ignoreRequestError } from '@/lib/api/errors';
 import { createServerClock } from '@/lib/api/server-clock';
 import type { AppServices } from '@/lib/services';
 
@@ -62,12 +63,12 @@ export function createAccount(services: AppServices, sessionStore: SessionStore)
       return;
     }
     // Each query keeps its own error, for the screen that reads it.
-    void Promise.allSettled([
+    Promise.all([
       refetchInvalidatedQueries(queryClient),
       prefetchMessages(clients),
       queryClient.query(getCollectionOptions(api, groupCollection)),
       queryClient.query(getCollectionOptions(api, templateCollection)),
-    ]);
+    ]).catch(ignoreRequestError);
   }
 
   /** Returns the function that stops all background work. */

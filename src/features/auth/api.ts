@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 
 import { USER_QUERY_KEY } from '@/features/profile/api';
 import { useApiClient } from '@/lib/api/client';
-import { RequestError } from '@/lib/api/errors';
+import { ignoreRequestError, RequestError } from '@/lib/api/errors';
 import type { Session } from '@/lib/api/types';
 import { type GoogleAuth, useServices } from '@/lib/services';
 
@@ -93,5 +93,5 @@ async function requestSession(api: AxiosInstance, googleAuth: GoogleAuth): Promi
 /** Best effort, so that it works offline: the device keeps no copy, and an unused token expires. */
 function revokeSession(api: AxiosInstance, { token }: { token: string }) {
   const headers = { Authorization: `Bearer ${token}` };
-  void Promise.allSettled([api.post('/auth/sign-out', {}, { headers })]);
+  api.post('/auth/sign-out', {}, { headers }).catch(ignoreRequestError);
 }

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildErrorReply, createApiStub, NETWORK_ERROR_REPLY } from '@/test/api-stub';
+import { buildErrorReply, createApiStub, delayReply } from '@/test/api-stub';
 import { buildBackupResult, buildBackupRun, SPREADSHEET_URL } from '@/test/backup-factories';
 import { buildUser } from '@/test/factories';
 import { buildDeviceContact, createFakeContactsService } from '@/test/fake-contacts-service';
@@ -56,7 +56,6 @@ describe('Back up now', () => {
       buildErrorReply(503, 'google_unavailable'),
       /Google isn’t responding/,
     ],
-    ['that the phone is offline', NETWORK_ERROR_REPLY, /You’re offline/],
   ])('reports %s', async (_description, reply, expectedText) => {
     const { api } = await renderWithProviders(<BackupSection />);
     api.on('POST /backup', reply);
@@ -64,6 +63,26 @@ describe('Back up now', () => {
     await pressButton('Back up now');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says that it needs a connection', async () => {
+    const { api } = await renderWithProviders(<BackupSection />);
+    api.setOffline(true);
+
+    await pressButton('Back up now');
+
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  });
+
+  it('says that it can be repeated once the connection is back', async () => {
+    const { api } = await renderWithProviders(<BackupSection />);
+    api.setOffline(true);
+    await pressButton('Back up now');
+    await screen.findByText(/You’re offline/);
+
+    api.setOffline(false);
+
+    expect(await screen.findByText('The connection is back. Try again.')).toBeOnTheScreen();
   });
 
   it('says that a long run is still working', async () => {
@@ -103,12 +122,7 @@ describe('Back up now', () => {
   });
 
   it('continues after the user signs in to Google again', async () => {
-    const googleAuth = {
-      signIn: () => Promise.resolve({ idToken: 'id-token', serverAuthCode: 'auth-code' }),
-    };
-    const { api, user } = await renderWithProviders(<BackupSection />, {
-      services: { googleAuth },
-    });
+    const { api, user } = await renderWithProviders(<BackupSection />);
     api.on('POST /backup', buildErrorReply(401, 'reauth_required'));
     api.on('POST /auth/google', () => {
       api.on('POST /backup', buildBackupResult());
@@ -141,6 +155,17 @@ describe('Back up all contacts', () => {
     expect(api.getRequests('POST /contacts/backup')).toMatchObject([
       { body: { contacts: deviceContacts } },
     ]);
+  });
+
+  it('starts one backup for a double tap', async () => {
+    const { api, contacts } = await renderWithContacts({});
+    contacts.requestPermission.mockImplementation(() => delayReply('granted', 1000));
+
+    await pressButton('Back up all contacts');
+    await pressButton('Back up all contacts');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+
+    expect(api.getRequests('POST /contacts/backup')).toHaveLength(1);
   });
 
   it('leads to the device settings when permission is denied', async () => {

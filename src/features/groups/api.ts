@@ -4,7 +4,7 @@ import { messageKeys } from '@/features/messages/api/keys';
 import { defineCollection, useCollection, useCollectionRecord } from '@/features/sync/collection';
 import { useCreateRecord, useUpdateRecord } from '@/features/sync/write-hooks';
 import { useApiClient } from '@/lib/api/client';
-import type { GroupChangeRequest, GroupChangeResult, GroupUsage } from '@/lib/api/types';
+import type { Group, GroupChangeRequest, GroupChangeResult, GroupUsage } from '@/lib/api/types';
 
 export const groupCollection = defineCollection({
   name: 'group',
@@ -22,11 +22,15 @@ export const groupCollection = defineCollection({
     const members = input.members?.map((member) => ({ name: '', ...member, id: member.phoneE164 }));
     return action === 'delete' ? null : { ...group, ...input, members: members ?? group.members };
   },
-  toInput: (group) => ({
+  toInput: toGroupInput,
+});
+
+export function toGroupInput(group: Group) {
+  return {
     name: group.name,
     members: group.members.map(({ name, phoneE164 }) => ({ name, phoneE164 })),
-  }),
-});
+  };
+}
 
 export const useGroups = () => useCollection(groupCollection);
 export const useGroup = (id: string | undefined) => useCollectionRecord(groupCollection, id);

@@ -1,5 +1,5 @@
-import { EmptyState, ErrorState, SkeletonCard } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errors';
+import { EmptyState } from '@/components/ui';
+import { QueryFallback } from '@/lib/api/query-fallback';
 import type { QueryState } from '@/lib/api/query-state';
 import type { Group } from '@/lib/api/types';
 
@@ -11,17 +11,8 @@ type GroupsPlaceholderProps = {
 
 /** Explains why there are no groups to list. */
 export function GroupsPlaceholder({ query, onCreate, className }: GroupsPlaceholderProps) {
-  if (query.error) {
-    return (
-      <ErrorState
-        title="Couldn’t load your groups"
-        description={getErrorMessage(query.error)}
-        onRetry={() => void query.refetch()}
-      />
-    );
-  }
   if (!query.data) {
-    return <SkeletonCard />;
+    return <QueryFallback query={query} errorTitle="Couldn’t load your groups" />;
   }
   return (
     <EmptyState

@@ -3,6 +3,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { AppState } from 'react-native';
 
+import { ignoreRequestError } from '@/lib/api/errors';
+
 const HEALTH_CHECK_INTERVAL_MS = 3000;
 
 /**
@@ -18,8 +20,12 @@ export function startConnectivityMonitor(api: AxiosInstance) {
     }
     isChecking = true;
     // The client reports either outcome to onlineManager.
-    await Promise.allSettled([api.get('/health')]);
-    isChecking = false;
+    await api
+      .get('/health')
+      .catch(ignoreRequestError)
+      .finally(() => {
+        isChecking = false;
+      });
   }
 
   // NetInfo's own reachability check would call a Google host.

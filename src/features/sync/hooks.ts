@@ -3,6 +3,8 @@ import { createContext, use, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { getErrorCode, getErrorMessage } from '@/lib/api/errors';
+
 import type { MutationQueue } from './queue/mutation-queue';
 import type { QueuedMutation, ResourceName } from './types';
 
@@ -46,4 +48,15 @@ const subscribeToConnectivity = (onChange: () => void) => onlineManager.subscrib
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
+}
+
+/** getErrorMessage for an error that stays on screen, and so can outlast the offline state. */
+export function useErrorMessage(error: Error | null): string | undefined {
+  const isOnline = useIsOnline();
+  if (!error) {
+    return undefined;
+  }
+  return isOnline && getErrorCode(error) === 'offline'
+    ? 'The connection is back. Try again.'
+    : getErrorMessage(error);
 }

@@ -1,6 +1,14 @@
+import { CancelledError } from '@tanstack/react-query';
+
 import { buildErrorReply } from '@/test/api-stub';
 
-import { getErrorMessage, getFieldErrors, RequestError, ResponseError } from './errors';
+import {
+  getErrorMessage,
+  getFieldErrors,
+  ignoreRequestError,
+  RequestError,
+  ResponseError,
+} from './errors';
 import type { ErrorCode } from './types';
 
 function buildError(...parameters: Parameters<typeof buildErrorReply>) {
@@ -39,5 +47,18 @@ describe('getFieldErrors', () => {
       recipients: 'This number is too short.',
       deadline: 'Add a deadline, or remove {deadline} from the text.',
     });
+  });
+});
+
+describe('ignoreRequestError', () => {
+  it.each([new RequestError('offline', 'Network Error'), new CancelledError()])(
+    'ignores %p',
+    (error) => {
+      expect(() => ignoreRequestError(error)).not.toThrow();
+    },
+  );
+
+  it('throws a programming error again', () => {
+    expect(() => ignoreRequestError(new TypeError('not a function'))).toThrow(TypeError);
   });
 });

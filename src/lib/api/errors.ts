@@ -1,3 +1,5 @@
+import { CancelledError } from '@tanstack/react-query';
+
 import {
   ERROR_MESSAGES,
   FALLBACK_ERROR_MESSAGE,
@@ -24,6 +26,13 @@ export class ResponseError extends RequestError {
 
 export function getErrorCode(error: unknown): RequestErrorCode | undefined {
   return error instanceof RequestError ? error.code : undefined;
+}
+
+/** The catch handler of a background request. Any other error is a fault, and is thrown again. */
+export function ignoreRequestError(error: unknown): void {
+  if (!(error instanceof RequestError || error instanceof CancelledError)) {
+    throw error;
+  }
 }
 
 /** Returns the first error of each top-level field, in the user's words. */

@@ -5,7 +5,7 @@ import { useExpiredSession, useIsSignedIn } from '@/features/auth/session';
 import * as groupApi from '@/features/groups/api';
 import * as messageApi from '@/features/messages/api';
 import { useUpdateProfile, useUserQuery } from '@/features/profile/api';
-import { useIsOnline, usePendingChangeCount } from '@/features/sync/hooks';
+import { useIsOnline, useMutationQueue, usePendingChangeCount } from '@/features/sync/hooks';
 import { useRemoveRecord } from '@/features/sync/write-hooks';
 import * as templateApi from '@/features/templates/api';
 import type { AppServices } from '@/lib/services';
@@ -21,6 +21,7 @@ function useDataLayer({ messageId, search }: View) {
     isSignedIn: useIsSignedIn(),
     expiredSession: useExpiredSession(),
     pendingChangeCount: usePendingChangeCount(),
+    queue: useMutationQueue(),
     user: useUserQuery(),
     messages: messageApi.useMessages(search ? { search } : { filter: 'upcoming' }),
     message: messageApi.useMessage(messageId),
@@ -45,6 +46,8 @@ function useDataLayer({ messageId, search }: View) {
     },
   };
 }
+
+export type App = Awaited<ReturnType<typeof launchApp>>;
 
 type Actions = ReturnType<typeof useDataLayer>['actions'];
 

@@ -1,11 +1,12 @@
 import { Banner } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errors';
+import { useErrorMessage } from '@/features/sync/hooks';
 import { formatCount } from '@/lib/text';
 
 import { useExpiredSession } from '../session';
 
 export function SignInNotice({ error }: { error: Error | null }) {
   const expiredSession = useExpiredSession();
+  const errorMessage = useErrorMessage(error);
 
   if (error) {
     return (
@@ -13,7 +14,7 @@ export function SignInNotice({ error }: { error: Error | null }) {
         tone="danger"
         icon="alert-circle-outline"
         title="Couldn’t sign in"
-        description={getErrorMessage(error)}
+        description={errorMessage}
       />
     );
   }

@@ -1,8 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, ConfirmSheet, Sheet, showErrorToast, showSuccessToast } from '@/components/ui';
-import { getErrorCode, getErrorMessage } from '@/lib/api/errors';
+import { getErrorCode } from '@/lib/api/errors';
 import type { ContactsPermission } from '@/lib/contacts-service';
 import { useServices } from '@/lib/services';
 import { formatCount } from '@/lib/text';
@@ -11,9 +12,12 @@ import { useBackUpContacts } from '../api';
 import { GoogleAccessSheet } from './google-access';
 import { RunRow } from './run-row';
 
+const DEVICE_ERROR_MESSAGE = 'Sendcue couldn’t get to your contacts. Try again.';
+
 export function ContactsBackupRow() {
   const { contacts } = useServices();
   const mutation = useBackUpContacts();
+  const permissionMutation = useMutation({ mutationFn: contacts.requestPermission });
   // The permission that the open sheet explains.
   const [promptedPermission, setPromptedPermission] = useState<ContactsPermission | null>(null);
   const closePrompt = () => setPromptedPermission(null);
@@ -25,18 +29,18 @@ export function ContactsBackupRow() {
     });
   }
 
-  async function requestBackup() {
-    const permission = await contacts.requestPermission();
-    if (permission === 'granted') {
-      startBackup();
-    } else {
-      setPromptedPermission(permission);
-    }
+  // These callbacks run only for the latest `mutate` call, so a double tap starts one backup.
+  function requestBackup() {
+    permissionMutation.mutate(undefined, {
+      onSuccess: (permission) =>
+        permission === 'granted' ? startBackup() : setPromptedPermission(permission),
+      onError: showDeviceError,
+    });
   }
 
   function openSettings() {
     closePrompt();
-    contacts.openSettings().catch(showError);
+    contacts.openSettings().catch(showDeviceError);
   }
 
   return (
@@ -48,7 +52,7 @@ export function ContactsBackupRow() {
         subtitle={mutation.data === undefined ? undefined : formatResult(mutation.data)}
         mutation={mutation}
         formatError={formatError}
-        onPress={() => void requestBackup().catch(showError)}
+        onPress={requestBackup}
       />
       <GoogleAccessSheet
         isOpen={getErrorCode(mutation.error) === 'reauth_required'}
@@ -79,7 +83,7 @@ export function ContactsBackupRow() {
           <Button
             label="Share more contacts"
             variant="secondary"
-            onPress={() => void contacts.presentAccessPicker().catch(showError)}
+            onPress={() => void contacts.presentAccessPicker().catch(showDeviceError)}
           />
         </View>
       </Sheet>
@@ -93,19 +97,19 @@ function formatResult(contactCount: number): string {
     : 'No contacts to back up';
 }
 
-function formatError(error: unknown): string {
+function formatError(error: Error): string | undefined {
   switch (getErrorCode(error)) {
     case 'payload_too_large':
     case 'validation_failed':
       return 'Your address book is too large. Sendcue can back up 20,000 contacts or 5 MB.';
     // An error without a code comes from the device, not from the API.
     case undefined:
-      return 'Sendcue couldn’t get to your contacts. Try again.';
+      return DEVICE_ERROR_MESSAGE;
     default:
-      return getErrorMessage(error);
+      return undefined;
   }
 }
 
-function showError(error: unknown) {
-  showErrorToast(formatError(error));
+function showDeviceError() {
+  showErrorToast(DEVICE_ERROR_MESSAGE);
 }

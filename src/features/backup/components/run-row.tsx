@@ -1,5 +1,6 @@
 import { Banner, type IconName, ListRow, Spinner, type Tone } from '@/components/ui';
-import { getErrorCode, getErrorMessage } from '@/lib/api/errors';
+import { useErrorMessage } from '@/features/sync/hooks';
+import { getErrorCode } from '@/lib/api/errors';
 import { useCurrentTime } from '@/lib/use-current-time';
 
 import { useIsRunInProgress } from '../api';
@@ -12,14 +13,16 @@ type RunRowProps = {
   title: string;
   subtitle: string | undefined;
   mutation: { isPending: boolean; submittedAt: number; error: Error | null };
-  formatError?: (error: Error) => string;
+  /** Returns undefined for an error whose standard message applies. */
+  formatError?: (error: Error) => string | undefined;
   onPress: () => void;
 };
 
 /** Starts a backup, and shows its progress and then its result or error. */
-export function RunRow({ mutation, formatError = getErrorMessage, ...rowProps }: RunRowProps) {
+export function RunRow({ mutation, formatError, ...rowProps }: RunRowProps) {
   const { isPending, submittedAt, error } = mutation;
   const isRunInProgress = useIsRunInProgress();
+  const errorMessage = useErrorMessage(error);
   const isSlow = useCurrentTime().getTime() - submittedAt > SLOW_RUN_THRESHOLD_MS;
 
   if (isPending) {
@@ -44,7 +47,7 @@ export function RunRow({ mutation, formatError = getErrorMessage, ...rowProps }:
           tone={isTimeout ? 'warning' : 'danger'}
           icon="alert-circle-outline"
           title={isTimeout ? 'No result yet' : 'Couldn’t back up'}
-          description={formatError(error)}
+          description={formatError?.(error) ?? errorMessage}
           className="mb-3"
         />
       )}

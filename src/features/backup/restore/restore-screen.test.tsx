@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
-import { buildErrorReply, createApiStub, type StubHandler } from '@/test/api-stub';
+import { buildErrorReply, createApiStub, delayReply, type StubHandler } from '@/test/api-stub';
 import {
   buildBackupResult,
   buildRejection,
@@ -9,6 +9,7 @@ import {
   buildRestorePreview,
 } from '@/test/backup-factories';
 import { renderWithProviders } from '@/test/render';
+import { navigation, router } from '@/test/router-mock';
 import { pressButton } from '@/test/user-actions';
 
 import type { FieldChange } from '../types';
@@ -21,10 +22,7 @@ async function renderPreview(reply: StubHandler) {
   const api = createApiStub();
   api.on('POST /restore/preview', reply);
   api.on('POST /restore/confirm', { ...buildBackupResult(), addCount: 1, updateCount: 0 });
-  const googleAuth = {
-    signIn: () => Promise.resolve({ idToken: 'id-token', serverAuthCode: 'auth-code' }),
-  };
-  return renderWithProviders(<RestoreScreen />, { api, services: { googleAuth } });
+  return renderWithProviders(<RestoreScreen />, { api });
 }
 
 describe('preview', () => {
@@ -146,6 +144,24 @@ describe('Apply', () => {
     await screen.findByRole('button', { name: 'Apply 2 changes' });
     expect(screen.getByText('The preview has changed')).toBeOnTheScreen();
     expect(api.getRequests('POST /restore/confirm')).toHaveLength(1);
+  });
+
+  it.each([
+    ['Restored 1 change', { ...buildBackupResult(), addCount: 1, updateCount: 0 }],
+    ['The restore wasn’t confirmed', buildErrorReply(503, 'google_unavailable')],
+  ])('reports "%s" after the user has left the screen', async (expectedText, reply) => {
+    const { api } = await renderPreview(buildRestorePreview());
+    api.on('POST /restore/confirm', () => delayReply(reply, 1000));
+    await pressButton('Apply 1 change');
+    navigation.isFocused.mockReturnValueOnce(false);
+
+    await screen.unmountAsync();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining(expectedText),
+    );
+    expect(router.back).not.toHaveBeenCalled();
   });
 
   it('stays on the rows that were rejected', async () => {

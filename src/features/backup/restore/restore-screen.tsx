@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import {
   Banner,
@@ -6,51 +6,23 @@ import {
   IconButton,
   Screen,
   ScreenFooter,
-  showSuccessToast,
   Spinner,
   StackHeader,
 } from '@/components/ui';
-import { getErrorCode, getErrorMessage } from '@/lib/api/errors';
-import { navigateBack } from '@/lib/navigation';
+import { useErrorMessage } from '@/features/sync/hooks';
+import { getErrorCode } from '@/lib/api/errors';
 import { formatCount } from '@/lib/text';
 
-import { useConfirmRestore, useRestorePreview } from '../api';
-import { GoogleAccessSheet } from '../components/google-access';
-import type { RestoreResult } from '../types';
 import { PreviewList } from './preview-list';
 import { PreviewError, PreviewSkeleton } from './preview-states';
+import { useRestore } from './use-restore';
+import { GoogleAccessSheet } from '../components/google-access';
 
 export function RestoreScreen() {
-  const { data, error, isFetching, refetch } = useRestorePreview();
-  const confirmMutation = useConfirmRestore();
+  const { previewQuery, confirmMutation, refreshPreview, applyChanges } = useRestore();
+  const { data, error, isFetching } = previewQuery;
   // A preview whose refresh failed may be outdated, so the error replaces it.
   const preview = error ? undefined : data;
-
-  function refreshPreview() {
-    confirmMutation.reset();
-    void refetch();
-  }
-
-  function handleRestored({ addCount, updateCount, run }: RestoreResult) {
-    showSuccessToast(`Restored ${formatCount(addCount + updateCount, 'change')}`);
-    // With rejected rows, the screen stays open to show what is left to fix.
-    if (run.rejected > 0) {
-      void refetch();
-    } else {
-      navigateBack();
-    }
-  }
-
-  function applyChanges(planHash: string) {
-    confirmMutation.mutate(planHash, {
-      onSuccess: handleRestored,
-      onError: (confirmError) => {
-        if (getErrorCode(confirmError) === 'stale_preview') {
-          void refetch();
-        }
-      },
-    });
-  }
 
   return (
     <Screen>
@@ -93,13 +65,13 @@ export function RestoreScreen() {
           </ScreenFooter>
         </>
       ) : (
-        <View className="flex-1 px-5">
+        <ScrollView contentContainerClassName="grow px-5">
           {error && !isFetching ? (
             <PreviewError error={error} onRetry={refreshPreview} />
           ) : (
             <PreviewSkeleton />
           )}
-        </View>
+        </ScrollView>
       )}
       <GoogleAccessSheet
         isOpen={getErrorCode(confirmMutation.error) === 'reauth_required'}
@@ -112,6 +84,7 @@ export function RestoreScreen() {
 
 function ConfirmErrorBanner({ error }: { error: Error | null }) {
   const errorCode = getErrorCode(error);
+  const errorMessage = useErrorMessage(error);
   if (!error || errorCode === 'reauth_required') {
     return null;
   }
@@ -128,7 +101,7 @@ function ConfirmErrorBanner({ error }: { error: Error | null }) {
       tone="danger"
       icon="alert-circle-outline"
       title="The restore wasn’t confirmed"
-      description={getErrorMessage(error)}
+      description={errorMessage}
       className="mx-5 mb-2"
     />
   );

@@ -5,8 +5,8 @@ import { type ContactsService, readContactPages } from '@/lib/contacts-service';
 import { buildContactEntries } from './contact-entries';
 import { addToSections, type ContactSection } from './contact-sections';
 
-/** Enough contacts to fill a screen, and few enough to parse in a few milliseconds. */
-const BATCH_SIZE = 20;
+/** About one frame of parsing without a JIT. Android runs a timer at most once per frame. */
+const BATCH_SIZE = 40;
 
 /**
  * Yields all sections so far after the first batch of contacts, and again after each page. It

@@ -18,5 +18,5 @@ export function EditGroupScreen() {
   if (!initialGroup) {
     return <EditorFallbackScreen title="Edit group" query={query} />;
   }
-  return <GroupForm group={query.data} />;
+  return <GroupForm group={query.data} isDeleted={!query.data} />;
 }

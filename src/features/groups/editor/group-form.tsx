@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import {
+  Banner,
   Button,
   CardSegment,
   List,
@@ -25,7 +26,13 @@ import { sortMembers } from './sort-members';
 import { UpdateMessagesSheet } from './update-messages-sheet';
 import { useGroupForm } from './use-group-form';
 
-export function GroupForm({ group }: { group?: Local<Group> }) {
+type GroupFormProps = {
+  group?: Local<Group>;
+  /** Whether another device deleted the group during the edit. */
+  isDeleted?: boolean;
+};
+
+export function GroupForm({ group, isDeleted = false }: GroupFormProps) {
   const listRef = useRef<FlashListRef<Person>>(null);
   const form = useGroupForm(group);
   const { name, members } = form.values;
@@ -68,6 +75,15 @@ export function GroupForm({ group }: { group?: Local<Group> }) {
           <View className="pt-1 pb-3">
             {!group?.pendingChange && <OfflineBanner className="mb-4" />}
             <SyncStatus change={group?.pendingChange} variant="form" className="mb-4" />
+            {isDeleted && (
+              <Banner
+                tone="warning"
+                icon="trash-outline"
+                title="This group was deleted"
+                description="Its name and members are kept here, so you can create it again."
+                className="mb-4"
+              />
+            )}
             <TextField
               label="Group name"
               placeholder="Front desk, Drivers, Family…"

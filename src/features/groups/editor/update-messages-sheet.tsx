@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import type { Person } from '@/features/contacts/person';
 import { useProfile } from '@/features/profile/use-profile';
-import { getErrorMessage } from '@/lib/api/errors';
+import { useErrorMessage } from '@/features/sync/hooks';
 import type { GroupChangeResult } from '@/lib/api/types';
 import { formatPersonName } from '@/lib/phone-numbers';
 import { formatCount } from '@/lib/text';
@@ -35,6 +35,7 @@ type UpdateMessagesSheetProps = { change: MemberChange; onDone: () => void };
 export function UpdateMessagesSheet({ change, onDone }: UpdateMessagesSheetProps) {
   const [isOpen, setIsOpen] = useState(true);
   const { mutate, data: result, error, isPending } = useUpdateGroupMessages();
+  const errorMessage = useErrorMessage(error);
 
   function closeSheet() {
     setIsOpen(false);
@@ -85,7 +86,7 @@ export function UpdateMessagesSheet({ change, onDone }: UpdateMessagesSheetProps
       onClose={isPending ? () => setIsOpen(false) : closeSheet}
     >
       <ChangedMembers change={change} />
-      {error && <FieldErrorText error={getErrorMessage(error)} />}
+      <FieldErrorText error={errorMessage} />
       <View className="gap-2 pt-2">
         <Button
           label={`Update ${formatCount(change.messageCount, 'message')}`}

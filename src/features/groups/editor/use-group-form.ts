@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { showWarningToast, showSuccessToast, useDiscardGuard } from '@/components/ui';
+import { showSuccessToast, showWarningToast, useDiscardGuard } from '@/components/ui';
 import { diffPeople, type Person } from '@/features/contacts/person';
+import type { Local } from '@/features/sync/types';
 import type { Group } from '@/lib/api/types';
 import { createNameSchema } from '@/lib/names';
-import { useDraftForm } from '@/lib/use-draft-form';
+import { getChangedFields, useDraftForm } from '@/lib/use-draft-form';
 import { MAX_RECIPIENT_COUNT } from '@rules/limits';
 
-import { useCreateGroup, useFetchGroupUsage, useUpdateGroup } from '../api';
+import { toGroupInput, useCreateGroup, useFetchGroupUsage, useUpdateGroup } from '../api';
 
 const groupSchema = z.object({
   name: createNameSchema('Give the group a name.'),
@@ -28,13 +29,14 @@ export type MemberChange = {
 };
 
 /** Without `group`, which another device may have deleted during the edit, saving creates one. */
-export function useGroupForm(group: Group | undefined) {
+export function useGroupForm(group: Local<Group> | undefined) {
   const createGroup = useCreateGroup();
   const updateGroup = useUpdateGroup();
   const fetchGroupUsage = useFetchGroupUsage();
+  const [initialValues] = useState(group ? toGroupInput(group) : { name: '', members: [] });
   const [memberChange, setMemberChange] = useState<MemberChange>();
   const form = useDraftForm<GroupValues, GroupValues>({
-    initialValues: { name: group?.name ?? '', members: group?.members ?? [] },
+    initialValues,
     schema: groupSchema,
     onSave: (input) => (group ? saveExistingGroup(group, input) : saveNewGroup(input)),
   });
@@ -50,14 +52,20 @@ export function useGroupForm(group: Group | undefined) {
     finishSave('Group created');
   }
 
-  async function saveExistingGroup({ id, members }: Group, input: GroupValues) {
-    const { status } = await updateGroup.mutateAsync({ id, ...input });
-    const { added, removed } = diffPeople(members, input.members);
+  async function saveExistingGroup(
+    { id, members, pendingChange }: Local<Group>,
+    input: GroupValues,
+  ) {
+    // Unchanged fields are omitted, so that an edit of them on another device is kept. A queued
+    // write can hold other values than `initialValues`, so it is replaced whole.
+    const changes = pendingChange ? input : getChangedFields(input, initialValues);
+    const { status } = await updateGroup.mutateAsync({ id, ...changes });
+    const { added, removed } = diffPeople(members, changes.members ?? members);
 
     if (added.length === 0 && removed.length === 0) {
       finishSave('Group saved');
     } else if (status === 'queued') {
-      showWarningToast('Saved offline. Scheduled messages keep their recipients.');
+      showWarningToast('Saved on this phone. Scheduled messages keep their recipients.');
       closeForm();
     } else {
       await offerMemberChange({ groupId: id, added, removed });

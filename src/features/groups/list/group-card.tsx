@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar, Button, Card, Icon, Text, Touchable } from '@/components/ui';
+import { describeChange } from '@/features/sync/describe-change';
 import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
 import type { Group } from '@/lib/api/types';
@@ -13,12 +14,13 @@ const MIN_WIDE_LAYOUT_WIDTH = 375;
 
 export function GroupCard({ group }: { group: Local<Group> }) {
   const memberCountText = formatMemberCount(group.members.length);
+  const syncStatusText = group.pendingChange && describeChange(group.pendingChange).title;
   const hasMembers = group.members.length > 0;
 
   return (
     <Card className="mb-3 px-0">
       <Touchable
-        aria-label={`${group.name}, ${memberCountText}`}
+        aria-label={[group.name, memberCountText, syncStatusText].filter(Boolean).join(', ')}
         onPress={() => router.navigate(`/groups/${group.id}`)}
         className="gap-1.5 px-3.5 py-3"
       >

@@ -5,6 +5,8 @@ import type { Group } from '@/lib/api/types';
 import { buildErrorReply, createApiStub } from '@/test/api-stub';
 import { buildGroup, buildPage } from '@/test/factories';
 import { renderWithProviders } from '@/test/render';
+import { buildMutation } from '@/test/sync/factories';
+import { renderWithQueue } from '@/test/sync/render-with-queue';
 
 import { GroupsScreen } from './groups-screen';
 
@@ -50,6 +52,16 @@ it('keeps the groups listed under the Offline banner', async () => {
 
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
   expect(screen.getByText('Drivers')).toBeOnTheScreen();
+});
+
+it('includes a pending change in the accessible name of a group', async () => {
+  const input = { name: 'Drivers', members: [] };
+
+  await renderWithQueue(<GroupsScreen />, [{ ...buildMutation(), resource: 'group', input }]);
+
+  expect(await screen.findByRole('button', { name: /^Drivers/ })).toHaveAccessibleName(
+    'Drivers, No members yet, Saved on this phone',
+  );
 });
 
 it('offers a new group while offline with no cached list', async () => {

@@ -80,7 +80,7 @@ export function updateMessageCache(
   }
 }
 
-/** Keeps cached details in step with fetched `rows`, so that both agree when read offline. */
+/** Keeps cached details consistent with fetched `rows`, so that both agree when read offline. */
 export function reconcileDetails(queryClient: QueryClient, rows: MessageSummary[]) {
   for (const row of rows) {
     const queryKey = messageKeys.detail(row.id);

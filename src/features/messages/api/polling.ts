@@ -3,6 +3,7 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import { TRANSIENT_QUERY_OPTIONS } from '@/features/sync/cache/cache-persistence';
 import { updateQueryData } from '@/features/sync/cache/query-client';
 import type { Clients } from '@/features/sync/types';
+import { ignoreRequestError } from '@/lib/api/errors';
 import type { ServerClock } from '@/lib/api/server-clock';
 import type { Message, MessageSummary } from '@/lib/api/types';
 
@@ -39,8 +40,9 @@ export function startMessagePolling(clients: Clients, serverClock: ServerClock) 
     // The interval grows gradually, because delivery receipts follow a send by a few seconds.
     intervalSec = Math.min(intervalSec + 1, MAX_INTERVAL_SEC);
     isPolling = true;
-    await pollMessages(clients);
-    isPolling = false;
+    await pollMessages(clients).finally(() => {
+      isPolling = false;
+    });
   }
 
   const timer = setInterval(() => void handleTick(), 1000);
@@ -70,13 +72,14 @@ function getOtherListParams(queryClient: QueryClient, type: 'active' | 'inactive
 /** A failed request is repeated by the next poll, and the client reports an unreachable API. */
 async function pollMessages(clients: Clients) {
   const { queryClient } = clients;
-  await Promise.allSettled([
+  const requests = [
     pollUpcomingList(clients),
     ...getOtherListParams(queryClient, 'active').map((params) => pollList(clients, params)),
     ...getOpenMessages(queryClient).map((message) => pollDetail(queryClient, message)),
     queryClient.refetchQueries({ queryKey: messageKeys.failures, type: 'active' }),
-  ]);
-  void Promise.allSettled([prefetchUpcomingDetails(clients)]);
+  ];
+  await Promise.all(requests.map((request) => request.catch(ignoreRequestError)));
+  prefetchUpcomingDetails(clients).catch(ignoreRequestError);
 }
 
 /** Requests only the first page, however many are loaded. Returns the rows that left the list. */

@@ -9,13 +9,13 @@ import {
   DAY_MS,
 } from '@/test/factories';
 import { createFakeServer, type FakeServer } from '@/test/sync/fake-server';
-import { advanceTime, launchApp, launchOfflineApp } from '@/test/sync/launch-app';
+import { advanceTime, type App, launchApp, launchOfflineApp } from '@/test/sync/launch-app';
 
 jest.useFakeTimers();
 
 const CACHE_WRITE_DELAY_MS = 2000;
 
-async function restartOffline(server: FakeServer, app: Awaited<ReturnType<typeof launchApp>>) {
+async function restartOffline(server: FakeServer, app: App) {
   await advanceTime(CACHE_WRITE_DELAY_MS);
   await app.terminate();
   server.setOffline(true);

@@ -1,8 +1,8 @@
 import type { MessageSummary } from '@/lib/api/types';
-import { buildErrorReply, NETWORK_ERROR_REPLY } from '@/test/api-stub';
+import { buildErrorReply, delayReply, NETWORK_ERROR_REPLY } from '@/test/api-stub';
 import { buildMessageInput } from '@/test/factories';
 import { createFakeServer, type FakeServer } from '@/test/sync/fake-server';
-import { advanceTime, launchApp } from '@/test/sync/launch-app';
+import { advanceTime, type App, launchApp } from '@/test/sync/launch-app';
 
 jest.useFakeTimers();
 
@@ -11,7 +11,7 @@ const STEP_COUNT = 50;
 
 type Simulation = {
   server: FakeServer;
-  app: Awaited<ReturnType<typeof launchApp>>;
+  app: App;
   /** The body that each message should be scheduled with, by task title. */
   expectedBodies: Map<string | null, string>;
 };
@@ -44,7 +44,7 @@ const createRemovalStep =
 const createFaultStep =
   (reply: object, delayMs: number): Step =>
   ({ server }) => {
-    server.replaceNextReply(new Promise((resolve) => setTimeout(resolve, delayMs, reply)));
+    server.replaceNextReply(delayReply(reply, delayMs));
   };
 
 const restartApp: Step = async (simulation) => {

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
-import { buildErrorReply } from '@/test/api-stub';
+import { buildErrorReply, delayReply } from '@/test/api-stub';
 import { buildGroup, buildMessage, buildMessageInput } from '@/test/factories';
 import { createFakeServer } from '@/test/sync/fake-server';
 import { advanceTime, launchApp, launchOfflineApp } from '@/test/sync/launch-app';
@@ -41,7 +41,7 @@ it('keeps a saved message listed when an older list response arrives after it', 
     ...emptyPage,
     items: server.listRecords('messages'),
   }));
-  listMessages.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 500, emptyPage)));
+  listMessages.mockReturnValueOnce(delayReply(emptyPage, 500));
   server.on('GET /messages', listMessages);
   void app.state.messages.refetch();
   await advanceTime();

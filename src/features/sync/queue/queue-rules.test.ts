@@ -16,13 +16,15 @@ const STATUSES = {
 
 describe('enqueueMutation', () => {
   it.each([
+    ['unattempted', 'create', 'create', ['create']],
     ['unattempted', 'create', 'update', ['create']],
     ['unattempted', 'create', 'cancel', []],
     ['unattempted', 'create', 'delete', []],
     ['unattempted', 'update', 'update', ['update']],
     ['unattempted', 'update', 'cancel', ['update', 'cancel']],
-    ['unattempted', 'update', 'delete', ['delete']],
-    ['unattempted', 'cancel', 'delete', ['delete']],
+    ['unattempted', 'update', 'delete', ['update', 'delete']],
+    ['unattempted', 'cancel', 'delete', ['cancel', 'delete']],
+    ['unattempted', 'delete', 'delete', ['delete']],
     ['attempted', 'create', 'update', ['create', 'update']],
     ['attempted', 'create', 'cancel', ['create', 'cancel']],
     ['attempted', 'create', 'delete', ['create', 'delete']],

@@ -45,16 +45,17 @@ export function enqueueMutation(queue: QueuedMutation[], next: QueuedMutation): 
   if (!previous || !isUnapplied(previous)) {
     return [...queue, next];
   }
-  if (next.action === 'update' && !isRemoval(previous)) {
+  if (!isRemoval(next) && !isRemoval(previous)) {
     return queue.map((mutation) => (mutation === previous ? mergeEdit(previous, next) : mutation));
-  }
-  if (next.action === 'cancel' && previous.action === 'update' && !previous.refusal) {
-    // A cancelled message stays readable, so it keeps the edit.
-    return [...queue, next];
   }
 
   const remaining = queue.filter((mutation) => mutation !== previous);
-  return previous.action === 'create' ? remaining : enqueueMutation(remaining, next);
+  if (previous.action === 'create') {
+    return remaining;
+  }
+  // A removal can be undone, so it must not replace the edit or cancel that precedes it.
+  const isPreviousKept = isRemoval(next) && next.action !== previous.action && !previous.refusal;
+  return isPreviousKept ? [...queue, next] : enqueueMutation(remaining, next);
 }
 
 /** Stores `refused`. Later writes to its record resolve it, as they would if saved afterwards. */

@@ -1,6 +1,8 @@
-import { buildMessageInput } from '@/test/factories';
+import { act } from '@testing-library/react-native';
+
+import { buildMessage, buildMessageInput } from '@/test/factories';
 import { createFakeServer } from '@/test/sync/fake-server';
-import { advanceTime, launchApp, launchOfflineApp } from '@/test/sync/launch-app';
+import { advanceTime, type App, launchApp, launchOfflineApp } from '@/test/sync/launch-app';
 
 jest.useFakeTimers();
 
@@ -94,6 +96,53 @@ describe('when a create, an edit and a cancel are queued for one message', () =>
     expect(replayed.map(({ body }) => body.body)).toEqual(['Created', 'Edited', undefined]);
     expect(server.listRecords('messages')).toMatchObject([{ body: 'Edited', state: 'cancelled' }]);
   });
+});
+
+describe('when a queued delete is undone', () => {
+  async function undoDelete(app: App, id: string) {
+    await app.runAction(({ deleteMessage }) => deleteMessage(id));
+    act(() => app.state.queue.discardMutation(app.state.messages.data![0]!.pendingChange!.id));
+  }
+
+  it('still sends the edit that preceded it', async () => {
+    const server = createFakeServer();
+    const { id } = server.setRecord('messages', buildMessage());
+    const app = await launchOfflineApp(server);
+    await app.runAction(({ updateMessage }) => updateMessage({ id, body: 'Edited' }));
+
+    await undoDelete(app, id);
+    await app.setOffline(false);
+
+    expect(server.listRecords('messages')).toMatchObject([{ body: 'Edited' }]);
+  });
+
+  it('still sends the cancel that preceded it', async () => {
+    const server = createFakeServer();
+    const { id } = server.setRecord('messages', buildMessage());
+    const app = await launchOfflineApp(server);
+    await app.runAction(({ cancelMessage }) => cancelMessage(id));
+
+    await undoDelete(app, id);
+    await app.setOffline(false);
+
+    expect(server.listRecords('messages')).toMatchObject([{ state: 'cancelled' }]);
+  });
+});
+
+it('schedules a message once when it is saved again after a storage error', async () => {
+  const server = createFakeServer();
+  const app = await launchApp(server);
+  const setValue = jest.spyOn(app.services.storage, 'set').mockImplementation(() => {
+    throw new Error('Failed to set value');
+  });
+  const saveMessage = () =>
+    app.runAction(({ createMessage }) => createMessage(buildMessageInput()));
+  await expect(saveMessage()).rejects.toThrow('Failed to set value');
+  setValue.mockRestore();
+
+  await saveMessage();
+
+  expect(server.listRecords('messages')).toHaveLength(1);
 });
 
 it('syncs a group made offline and a message made offline from it', async () => {

@@ -1,4 +1,4 @@
-import { NETWORK_ERROR_REPLY } from '@/test/api-stub';
+import { delayReply, NETWORK_ERROR_REPLY } from '@/test/api-stub';
 import { buildMessage, buildMessageInput } from '@/test/factories';
 import { createFakeServer } from '@/test/sync/fake-server';
 import { advanceTime, launchApp, launchOfflineApp } from '@/test/sync/launch-app';
@@ -8,7 +8,7 @@ jest.useFakeTimers();
 it('keeps a queued write when a reply to an earlier session arrives late', async () => {
   const server = createFakeServer();
   const app = await launchApp(server);
-  server.replaceNextReply(new Promise((resolve) => setTimeout(resolve, 5000, NETWORK_ERROR_REPLY)));
+  server.replaceNextReply(delayReply(NETWORK_ERROR_REPLY, 5000));
   await app.startAction(({ createMessage }) => createMessage(buildMessageInput({ body: 'First' })));
   await advanceTime();
   server.expireSessions();
