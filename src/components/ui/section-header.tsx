@@ -14,13 +14,16 @@ type SectionHeaderProps = {
 export function SectionHeader({ title, detail, action, className }: SectionHeaderProps) {
   return (
     <View
-      className={twMerge('flex-row items-center justify-between gap-3 px-0.5 pt-5 pb-2', className)}
+      className={twMerge(
+        'flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-0.5 pt-5 pb-2',
+        className,
+      )}
     >
       <Text role="heading" variant="sectionLabel" color="muted">
         {title}
       </Text>
       {detail ? (
-        <Text color="muted" className="shrink text-right font-medium text-xs">
+        <Text color="muted" className="shrink font-medium text-xs">
           {detail}
         </Text>
       ) : null}

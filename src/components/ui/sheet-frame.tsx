@@ -4,8 +4,9 @@ import {
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { twJoin } from 'tailwind-variants';
 
 import { SheetContainer } from './sheet-provider';
 import { useThemeColor } from './theme';
@@ -91,7 +92,8 @@ function SheetModal({ isOpen, onClose, isFullHeight = false, children }: SheetFr
       handleIndicatorStyle={{ backgroundColor: useThemeColor('border'), width: 40, height: 5 }}
       onDismiss={handleDismiss}
     >
-      {children}
+      {/* A closing sheet ignores touches, so that a double tap acts once. */}
+      <View className={twJoin('flex-1', !isOpen && 'pointer-events-none')}>{children}</View>
     </BottomSheetModal>
   );
 }
