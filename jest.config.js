@@ -3,7 +3,6 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@formatjs',
   '@gorhom',
   '@shopify/flash-list',
   'standard-navigation',

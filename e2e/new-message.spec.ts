@@ -147,3 +147,23 @@ test('an error below a long text is scrolled into view', async ({ page, openHome
 
   await expect(page.getByText('Pick when to send it.')).toBeInViewport();
 });
+
+test('a preset is scheduled in the time zone of the profile, not of the device', async ({
+  page,
+  account,
+  openHome,
+}) => {
+  await account.patch('/me', { timeZone: 'Asia/Kolkata' });
+  await openHome();
+  await openNewMessage(page);
+  await writeMessage(page, 'Call the supplier');
+  await page.getByRole('button', { name: 'Myself' }).click();
+
+  await pickPreset(page, 'Tomorrow 9 AM');
+  await saveMessage(page);
+
+  await expect(page.getByRole('button', { name: /9:00 AM.*Call the supplier/ })).toBeVisible();
+  expect((await account.get('/messages')).items).toMatchObject([
+    { sendAt: expect.stringContaining('T03:30:00') },
+  ]);
+});

@@ -1,12 +1,9 @@
-import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
+import moment from 'moment-timezone';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, FieldErrorText, Sheet, TextField } from '@/components/ui';
-import { getLocalDate } from '@/lib/dates';
-import { toInstant, toLocalTime } from '@/lib/local-time';
+import { getLocalDate, toLocalTime } from '@/lib/dates';
 import type { DateTimePickerProps } from '@/lib/services';
 
 import { MonthCalendar } from './month-calendar';
@@ -28,13 +25,17 @@ function PickerForm({
   onConfirm,
   onClose,
 }: DateTimePickerProps) {
-  const localTime = toLocalTime(value, timeZone);
   const [dateText, setDateText] = useState(getLocalDate(value, timeZone));
-  const [timeText, setTimeText] = useState(format(localTime, 'HH:mm'));
-  const selection = parse(`${dateText} ${timeText}`, 'yyyy-MM-dd H:mm', localTime);
+  const [timeText, setTimeText] = useState(toLocalTime(value, timeZone).format('HH:mm'));
+  const selection = moment.tz(
+    `${dateText} ${timeText}`,
+    ['YYYY-MM-DD HH:mm', 'YYYY-MM-DD H:mm'],
+    true,
+    timeZone,
+  );
 
   function confirmSelection() {
-    onConfirm(toInstant(selection, timeZone));
+    onConfirm(selection.toDate());
     onClose();
   }
 
@@ -55,10 +56,10 @@ function PickerForm({
           </View>
         )}
       </View>
-      {!isValid(selection) && (
+      {!selection.isValid() && (
         <FieldErrorText error="Write dates like 2027-03-04 and times like 14:30." />
       )}
-      <Button label="Done" isDisabled={!isValid(selection)} onPress={confirmSelection} />
+      <Button label="Done" isDisabled={!selection.isValid()} onPress={confirmSelection} />
     </>
   );
 }

@@ -1,4 +1,13 @@
-import { createDateFormatter, formatDuration, getLocalDate, parseLocalDate } from './dates';
+import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
+import moment from 'moment-timezone';
+
+import {
+  createDateFormatter,
+  formatDuration,
+  getLocalDate,
+  parseLocalDate,
+  toLocalTime,
+} from './dates';
 
 function buildFormatter(overrides = {}) {
   return createDateFormatter({
@@ -29,6 +38,26 @@ describe('createDateFormatter', () => {
 
   it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('keeps a local date in %s', (timeZone) => {
     expect(buildFormatter({ timeZone }).formatLocalDate('2027-01-10')).toBe('Jan 10');
+  });
+});
+
+describe('toLocalTime', () => {
+  it.each([
+    ['America/New_York', '2027-03-14T06:59Z', -300],
+    ['America/New_York', '2027-03-14T07:00Z', -240],
+    ['Europe/Berlin', '2050-07-01T00:00Z', 120],
+    ['Asia/Calcutta', '2027-01-08T00:00Z', 330],
+    ['America/St_Johns', '2027-01-08T00:00Z', -210],
+  ])('gives %s at %s an offset of %d minutes', (timeZone, instant, expected) => {
+    expect(toLocalTime(instant, timeZone).utcOffset()).toBe(expected);
+  });
+
+  it('has data for every time zone that the picker offers', () => {
+    expect(rawTimeZones.filter(({ name }) => moment.tz.zone(name) === null)).toEqual([]);
+  });
+
+  it('uses the time zone of the device for a zone without data', () => {
+    expect(toLocalTime(new Date(2027, 0, 8, 9), 'GMT+03:00').hour()).toBe(9);
   });
 });
 

@@ -1,15 +1,12 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { formatISO } from 'date-fns/formatISO';
-import { isSameYear } from 'date-fns/isSameYear';
-import { setHours } from 'date-fns/setHours';
+// Hermes's Intl rejects valid time zones, so conversions use this package's copy of the IANA data.
+import moment, { type Moment } from 'moment-timezone';
 
-import { getLocalMidnight, type Instant, toInstant, toLocalTime } from './local-time';
-
-export type { Instant };
+/** A Date, or an ISO 8601 string with an offset. */
+export type Instant = Date | string;
 
 export type DateFormatter = ReturnType<typeof createDateFormatter>;
 
+const MS_PER_DAY = 86_400_000;
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
   [0, 'Today'],
@@ -19,25 +16,26 @@ const RELATIVE_DAY_NAMES = new Map([
 type DateFormatterOptions = { timeZone: string; is24Hour: boolean; currentTime: Date };
 
 export function createDateFormatter({ timeZone, is24Hour, currentTime }: DateFormatterOptions) {
-  const currentLocalTime = toLocalTime(currentTime, timeZone);
+  const currentYear = toLocalTime(currentTime, timeZone).year();
+  const currentDate = getLocalDate(currentTime, timeZone);
 
   const formatPattern = (instant: Instant, pattern: string) =>
-    format(toLocalTime(instant, timeZone), pattern);
+    toLocalTime(instant, timeZone).format(pattern);
   const getDayOffset = (instant: Instant) =>
-    differenceInCalendarDays(toLocalTime(instant, timeZone), currentLocalTime);
+    (Date.parse(getLocalDate(instant, timeZone)) - Date.parse(currentDate)) / MS_PER_DAY;
   const getRelativeDayName = (instant: Instant) => RELATIVE_DAY_NAMES.get(getDayOffset(instant));
   const formatDate = (instant: Instant) =>
     formatPattern(
       instant,
-      isSameYear(toLocalTime(instant, timeZone), currentLocalTime) ? 'MMM d' : 'MMM d, yyyy',
+      toLocalTime(instant, timeZone).year() === currentYear ? 'MMM D' : 'MMM D, YYYY',
     );
   const formatWeekdayDate = (instant: Instant) =>
-    `${formatPattern(instant, 'EEE')}, ${formatDate(instant)}`;
+    `${formatPattern(instant, 'ddd')}, ${formatDate(instant)}`;
 
   return {
     timeZone,
     currentTime,
-    /** Takes a date-fns pattern. */
+    /** Takes a Moment pattern. */
     formatPattern,
     /** Calendar days from today, negative in the past. */
     getDayOffset,
@@ -52,23 +50,33 @@ export function createDateFormatter({ timeZone, is24Hour, currentTime }: DateFor
     /** "Jan 11" for the local date "2027-01-11". */
     formatLocalDate: (localDate: string) => formatDate(parseLocalDate(localDate, timeZone)),
     /** "9:00 AM" */
-    formatTime: (instant: Instant) => formatPattern(instant, is24Hour ? 'HH:mm' : 'h:mm a'),
+    formatTime: (instant: Instant) => formatPattern(instant, is24Hour ? 'HH:mm' : 'h:mm A'),
     /** "9 AM" */
-    formatHour: (instant: Instant) => formatPattern(instant, is24Hour ? 'HH:mm' : 'h a'),
+    formatHour: (instant: Instant) => formatPattern(instant, is24Hour ? 'HH:mm' : 'h A'),
     /** "9:00:05 AM" */
     formatTimeWithSeconds: (instant: Instant) =>
-      formatPattern(instant, is24Hour ? 'HH:mm:ss' : 'h:mm:ss a'),
+      formatPattern(instant, is24Hour ? 'HH:mm:ss' : 'h:mm:ss A'),
   };
+}
+
+/** Returns a new, mutable Moment that reads and changes the wall-clock time in `timeZone`. */
+export function toLocalTime(instant: Instant, timeZone: string): Moment {
+  return createMoment(new Date(instant), timeZone);
 }
 
 /** Returns the YYYY-MM-DD date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return formatISO(toLocalTime(instant, timeZone), { representation: 'date' });
+  return toLocalTime(instant, timeZone).format('YYYY-MM-DD');
 }
 
 /** Returns the instant at `hour` o'clock on a YYYY-MM-DD date in `timeZone`. */
 export function parseLocalDate(localDate: string, timeZone: string, hour = 12): Date {
-  return toInstant(setHours(getLocalMidnight(localDate), hour), timeZone);
+  return createMoment(`${localDate}T${String(hour).padStart(2, '0')}:00`, timeZone).toDate();
+}
+
+/** A zone without IANA data, such as Android's "GMT+03:00", can only be the device's own. */
+function createMoment(input: Date | string, timeZone: string): Moment {
+  return moment.tz.zone(timeZone) ? moment.tz(input, timeZone) : moment(input);
 }
 
 /** Returns "45 s", "2.5 min" or "3 h 19 min". */

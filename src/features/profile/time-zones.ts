@@ -1,6 +1,6 @@
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 
-import { getUtcOffset } from '@/lib/local-time';
+import { toLocalTime } from '@/lib/dates';
 import { normalizeSearchText } from '@/lib/text';
 
 type TimeZoneOption = { timeZone: string; description: string };
@@ -22,7 +22,7 @@ export function formatTimeZoneName(timeZone: string): string {
 
 /** Returns "GMT−8" or "GMT+5:30". */
 export function formatUtcOffset(timeZone: string, instant: Date): string {
-  const offsetMinutes = getUtcOffset(instant, timeZone);
+  const offsetMinutes = toLocalTime(instant, timeZone).utcOffset();
   if (offsetMinutes === 0) {
     return 'GMT';
   }

@@ -52,7 +52,7 @@ function DayHeader({ instant, formatter }: { instant: string; formatter: DateFor
 
   return (
     <SectionHeader
-      title={relativeDayName ?? formatter.formatPattern(instant, 'EEEE')}
+      title={relativeDayName ?? formatter.formatPattern(instant, 'dddd')}
       detail={
         relativeDayName ? formatter.formatWeekdayDate(instant) : formatter.formatDate(instant)
       }

@@ -14,7 +14,7 @@ const SHORTEST_MONTH_DAY_COUNT = 28;
 export function formatShortDay(instant: Instant, formatter: DateFormatter): string {
   const dayOffset = formatter.getDayOffset(instant);
   if (dayOffset > 1 && dayOffset < 7) {
-    return formatter.formatPattern(instant, 'EEE');
+    return formatter.formatPattern(instant, 'ddd');
   }
   return formatter.getRelativeDayName(instant)?.toLowerCase() ?? formatter.formatDate(instant);
 }
@@ -51,17 +51,17 @@ export function describeRepeatDays(
     case 'weekdays':
       return 'Monday to Friday';
     case 'weekly':
-      return `Every ${sendAt ? formatPattern(sendAt, 'EEEE') : 'week'}`;
+      return `Every ${sendAt ? formatPattern(sendAt, 'dddd') : 'week'}`;
     case 'monthly':
-      if (sendAt && Number(formatPattern(sendAt, 'd')) > SHORTEST_MONTH_DAY_COUNT) {
-        return `On the ${formatPattern(sendAt, 'do')}, or the last day of a shorter month`;
+      if (sendAt && Number(formatPattern(sendAt, 'D')) > SHORTEST_MONTH_DAY_COUNT) {
+        return `On the ${formatPattern(sendAt, 'Do')}, or the last day of a shorter month`;
       }
-      return sendAt ? `On the ${formatPattern(sendAt, 'do')}` : 'Every month';
+      return sendAt ? `On the ${formatPattern(sendAt, 'Do')}` : 'Every month';
     case 'yearly':
-      if (sendAt && formatPattern(sendAt, 'MM-dd') === '02-29') {
+      if (sendAt && formatPattern(sendAt, 'MM-DD') === '02-29') {
         return 'Every February 29, or the 28th in other years';
       }
-      return `Every ${sendAt ? formatPattern(sendAt, 'MMMM d') : 'year'}`;
+      return `Every ${sendAt ? formatPattern(sendAt, 'MMMM D') : 'year'}`;
   }
 }
 

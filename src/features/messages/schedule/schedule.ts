@@ -1,11 +1,12 @@
-import { isWeekend } from 'date-fns/isWeekend';
-import { nextMonday } from 'date-fns/nextMonday';
 import { z } from 'zod';
 
 import type { Repeat } from '@/lib/api/types';
-import { getLocalDate } from '@/lib/dates';
-import { toInstant, toLocalTime } from '@/lib/local-time';
+import { getLocalDate, toLocalTime } from '@/lib/dates';
 import { MIN_SCHEDULE_LEAD_MS } from '@rules/limits';
+
+/** ISO weekday numbers, which Moment continues into the following week. */
+const FRIDAY = 5;
+const NEXT_MONDAY = 8;
 
 export type Schedule = {
   /** An ISO 8601 UTC instant, or null until the user picks a time. */
@@ -49,7 +50,7 @@ export function getFirstRunAt({ sendAt, repeat }: Schedule, timeZone: string): s
     return sendAt;
   }
   const localTime = toLocalTime(sendAt, timeZone);
-  return isWeekend(localTime) ? toInstant(nextMonday(localTime), timeZone).toISOString() : sendAt;
+  return localTime.isoWeekday() > FRIDAY ? localTime.isoWeekday(NEXT_MONDAY).toISOString() : sendAt;
 }
 
 export function getSendAtError(sendAt: string, currentTime: Date): string | undefined {

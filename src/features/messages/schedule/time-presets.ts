@@ -1,12 +1,14 @@
-import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
-import { nextMonday } from 'date-fns/nextMonday';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-import { startOfDay } from 'date-fns/startOfDay';
 
-import { type DateFormatter, getLocalDate, type Instant } from '@/lib/dates';
-import { getLocalMidnight, type LocalTime, toInstant, toLocalTime } from '@/lib/local-time';
+import {
+  type DateFormatter,
+  getLocalDate,
+  type Instant,
+  parseLocalDate,
+  toLocalTime,
+} from '@/lib/dates';
 
 const MORNING_HOUR = 9;
 const EVENING_HOUR = 18;
@@ -24,10 +26,12 @@ export function listTimePresets({
   timeZone,
   formatHour,
 }: DateFormatter): TimePreset[] {
-  const today = toLocalTime(currentTime, timeZone);
-  const evening = setLocalHour(today, EVENING_HOUR, timeZone);
-  const tomorrow = setLocalHour(addDays(today, 1), MORNING_HOUR, timeZone);
-  const monday = setLocalHour(nextMonday(today), MORNING_HOUR, timeZone);
+  const localNoon = toLocalTime(currentTime, timeZone).hour(12);
+  const tomorrowDate = localNoon.clone().add(1, 'day').toDate();
+  const mondayDate = localNoon.clone().add(1, 'week').startOf('isoWeek').toDate();
+  const evening = setLocalHour(currentTime, EVENING_HOUR, timeZone);
+  const tomorrow = setLocalHour(tomorrowDate, MORNING_HOUR, timeZone);
+  const monday = setLocalHour(mondayDate, MORNING_HOUR, timeZone);
   const presets: TimePreset[] = [
     { id: 'inOneHour', label: 'In 1 hour', sendAt: getTimeInOneHour(currentTime) },
     { id: 'thisEvening', label: formatHour(evening), sendAt: evening },
@@ -55,7 +59,8 @@ export function suggestSendAt(
   deadline: string,
   { leadDays, currentTime, timeZone }: SuggestionOptions,
 ): string | null {
-  const leadDate = addDays(getLocalMidnight(deadline), -leadDays);
+  // Counted from noon, so a DST change cannot move the date.
+  const leadDate = addHours(parseLocalDate(deadline, timeZone), -24 * leadDays);
   const preferredTime = setLocalHour(leadDate, MORNING_HOUR, timeZone);
   if (hasPresetLead(preferredTime, currentTime)) {
     return preferredTime;
@@ -65,7 +70,7 @@ export function suggestSendAt(
     nearestTo: 15,
     roundingMethod: 'ceil',
   }).toISOString();
-  const morningDate = addHours(toLocalTime(earliestTime, timeZone), 24 - NIGHT_START_HOUR);
+  const morningDate = addHours(earliestTime, 24 - NIGHT_START_HOUR);
   const candidates = isNightTime(earliestTime, timeZone)
     ? [setLocalHour(morningDate, MORNING_HOUR, timeZone), earliestTime]
     : [earliestTime];
@@ -73,7 +78,7 @@ export function suggestSendAt(
 }
 
 export function isNightTime(instant: Instant, timeZone: string): boolean {
-  const hour = toLocalTime(instant, timeZone).getHours();
+  const hour = toLocalTime(instant, timeZone).hour();
   return hour >= NIGHT_START_HOUR || hour < NIGHT_END_HOUR;
 }
 
@@ -86,6 +91,6 @@ function hasPresetLead(sendAt: string, currentTime: Date): boolean {
   return new Date(sendAt) >= addMinutes(currentTime, MIN_PRESET_LEAD_MINUTES);
 }
 
-function setLocalHour(localTime: LocalTime, hour: number, timeZone: string): string {
-  return toInstant(addHours(startOfDay(localTime), hour), timeZone).toISOString();
+function setLocalHour(instant: Date, hour: number, timeZone: string): string {
+  return parseLocalDate(getLocalDate(instant, timeZone), timeZone, hour).toISOString();
 }
