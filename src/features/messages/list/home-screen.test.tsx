@@ -5,6 +5,7 @@ import type { FailureList, Message, MessageFilter } from '@/lib/api/types';
 import { buildErrorReply, createApiStub } from '@/test/api-stub';
 import {
   buildDelivery,
+  buildGroup,
   buildMessage,
   buildOccurrence,
   buildPage,
@@ -13,6 +14,7 @@ import {
 } from '@/test/factories';
 import { buildFailedDelivery, buildFailureList } from '@/test/failure-factories';
 import { renderWithProviders } from '@/test/render';
+import { fillField, pressButton } from '@/test/user-actions';
 
 import { HomeScreen } from './home-screen';
 
@@ -25,6 +27,11 @@ function createListApi(messages: Message[], filter: MessageFilter = 'upcoming') 
     buildPage(query.filter === filter && !query.search ? messages : []),
   );
   return api;
+}
+
+async function searchMessages(search: string) {
+  await pressButton('Search');
+  await fillField('Search messages', search);
 }
 
 describe('rows', () => {
@@ -84,6 +91,17 @@ describe('rows', () => {
     expect(await screen.findByRole('button', { name: expectedName })).toBeOnTheScreen();
   });
 
+  it('names the group that the recipients came from', async () => {
+    const group = buildGroup({ name: 'Drivers' });
+    const recipients = [buildRecipient({ sourceGroupId: group.id })];
+    const api = createListApi([buildMessage({ recipients })]);
+    api.on('GET /groups', buildPage([group]));
+
+    await renderWithProviders(<HomeScreen />, { api });
+
+    expect(await screen.findByRole('button', { name: /Scheduled, Drivers/ })).toBeOnTheScreen();
+  });
+
   it('shows a running repeat’s latest outcome under Sent', async () => {
     const latestOccurrence = buildOccurrence({
       outcome: 'partial',
@@ -135,12 +153,24 @@ describe('without rows', () => {
   it('says that a search has no matches', async () => {
     await renderWithProviders(<HomeScreen />, { api: createListApi([buildMessage()]) });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Search' }));
-    fireEvent.changeText(screen.getByLabelText('Search messages'), 'invoice');
+    await searchMessages('invoice');
 
     expect(
       await screen.findByRole('heading', { name: 'No matches in this tab' }),
     ).toBeOnTheScreen();
+  });
+
+  it('leads to the tab in which a search has matches', async () => {
+    const api = createApiStub();
+    api.on('GET /messages', ({ query }) =>
+      buildPage(query.filter === 'sent' ? [buildMessage({ state: 'sent', body: 'Invoice' })] : []),
+    );
+    await renderWithProviders(<HomeScreen />, { api });
+    await searchMessages('invoice');
+
+    await pressButton('Show 1 in Sent');
+
+    expect(await screen.findByRole('button', { name: /Sent, Invoice$/ })).toBeOnTheScreen();
   });
 
   it('loads the list on Retry after an error', async () => {

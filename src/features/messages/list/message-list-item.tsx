@@ -14,6 +14,8 @@ type MessageListItemProps = {
   message: Local<MessageSummary>;
   previousMessage: MessageSummary | undefined;
   nextMessage: MessageSummary | undefined;
+  /** The group that the first recipient came from. */
+  groupName: string | undefined;
   filter: MessageFilter;
   formatter: DateFormatter;
 };
@@ -23,6 +25,7 @@ export const MessageListItem = memo(function MessageListItem({
   message,
   previousMessage,
   nextMessage,
+  groupName,
   filter,
   formatter,
 }: MessageListItemProps) {
@@ -40,7 +43,7 @@ export const MessageListItem = memo(function MessageListItem({
         <MessageRow
           message={message}
           time={formatter.formatTime(sortTime)}
-          status={getRowStatus(message, filter, formatter)}
+          status={getRowStatus(message, { groupName, filter, formatter })}
         />
       </CardSegment>
     </View>

@@ -3,6 +3,8 @@ import { QueryFallback } from '@/lib/api/query-fallback';
 import type { QueryState } from '@/lib/api/query-state';
 import type { MessageFilter } from '@/lib/api/types';
 
+import { NoMatches } from './no-matches';
+
 const EMPTY_STATES: Record<MessageFilter, EmptyStateProps> = {
   upcoming: {
     icon: 'time-outline',
@@ -27,6 +29,7 @@ type MessageListPlaceholderProps = {
   filter: MessageFilter;
   search: string;
   query: QueryState<unknown>;
+  onFilterChange: (filter: MessageFilter) => void;
   onCreate: () => void;
 };
 
@@ -35,6 +38,7 @@ export function MessageListPlaceholder({
   filter,
   search,
   query,
+  onFilterChange,
   onCreate,
 }: MessageListPlaceholderProps) {
   if (!query.data) {
@@ -47,24 +51,12 @@ export function MessageListPlaceholder({
     );
   }
   if (search) {
-    return (
-      <EmptyState
-        icon="search"
-        tone="muted"
-        title="No matches in this tab"
-        description="Try another tab, or a different name, number or word."
-        className="py-8"
-      />
-    );
+    return <NoMatches filter={filter} search={search} onFilterChange={onFilterChange} />;
   }
   return (
     <EmptyState
       {...EMPTY_STATES[filter]}
-      action={{
-        label: 'New message',
-        icon: 'add',
-        onPress: onCreate,
-      }}
+      action={{ label: 'New message', icon: 'add', onPress: onCreate }}
       className="pt-24"
     />
   );

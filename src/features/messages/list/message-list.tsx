@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { FLOATING_BUTTON_INSET, List } from '@/components/ui';
+import { useGroups } from '@/features/groups/api';
 import { TimeZoneNote } from '@/features/profile/time-zone-note';
 import { useDateFormatter } from '@/features/profile/use-profile';
 import { OfflineBanner } from '@/features/sync/offline-banner';
@@ -19,6 +20,7 @@ type MessageListProps = {
   filter: MessageFilter;
   search: string;
   query: PagedQueryState<Local<MessageSummary>>;
+  onFilterChange: (filter: MessageFilter) => void;
   onCreate: () => void;
 };
 
@@ -26,6 +28,7 @@ export function MessageList(props: MessageListProps) {
   const { filter, query } = props;
   const formatter = useDateFormatter();
   const failuresQuery = useFailures();
+  const { data: groups } = useGroups();
   const messages = query.data ?? [];
 
   return (
@@ -37,6 +40,7 @@ export function MessageList(props: MessageListProps) {
           message={item}
           previousMessage={messages[index - 1]}
           nextMessage={messages[index + 1]}
+          groupName={groups?.find(({ id }) => id === item.firstRecipient.sourceGroupId)?.name}
           filter={filter}
           formatter={formatter}
         />

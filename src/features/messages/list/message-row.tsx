@@ -77,9 +77,9 @@ function StatusLine({ status, activeOccurrence }: StatusLineProps) {
         <SendingProgress occurrence={activeOccurrence} />
       ) : (
         status.captions.map(({ text, icon, color = 'muted' }, index) => (
-          <View key={index} className="flex-row items-center gap-1">
+          <View key={index} className="max-w-full flex-row items-center gap-1">
             {icon && <Icon name={icon} size={14} color={color} />}
-            <Text variant="caption" color={color}>
+            <Text variant="caption" color={color} numberOfLines={1} className="shrink">
               {text}
             </Text>
           </View>

@@ -9,11 +9,16 @@ type RowCaption = { text: string; icon?: IconName; color?: TextColor };
 
 export type RowStatus = { state: MessageState; captions: RowCaption[] };
 
+type RowContext = {
+  groupName: string | undefined;
+  filter: MessageFilter;
+  formatter: DateFormatter;
+};
+
 /** Under Sent, a running repeat shows its latest outcome instead of Scheduled. */
 export function getRowStatus(
   message: MessageSummary,
-  filter: MessageFilter,
-  formatter: DateFormatter,
+  { groupName, filter, formatter }: RowContext,
 ): RowStatus {
   const { latestOccurrence, repeat, deadline } = message;
   const state = filter === 'sent' && latestOccurrence ? latestOccurrence.outcome : message.state;
@@ -22,6 +27,9 @@ export function getRowStatus(
   if (state === 'partial' && latestOccurrence) {
     const text = `${latestOccurrence.failedCount} of ${countDeliveries(latestOccurrence)} failed`;
     captions.push({ text, color: 'warning' });
+  }
+  if (groupName) {
+    captions.push({ text: groupName, icon: 'people-outline' });
   }
   if (repeat !== 'none') {
     captions.push({ text: REPEAT_LABELS[repeat], icon: 'repeat' });
