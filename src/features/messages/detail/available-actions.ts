@@ -1,5 +1,5 @@
-import type { Local } from '@/features/sync/types';
-import type { Delivery, Message, Occurrence } from '@/lib/api/types';
+import type { CachedMessage, Local } from '@/features/sync/types';
+import type { Delivery, Occurrence } from '@/lib/api/types';
 
 import { isFailure } from './delivery-status';
 
@@ -13,7 +13,7 @@ export type AvailableActions = {
 
 /** Duplicate and Delete apply to every message. */
 export function getAvailableActions(
-  message: Local<Message>,
+  message: Local<CachedMessage>,
   latestOccurrence: Occurrence | undefined,
 ): AvailableActions {
   const { state, repeat, nextRunAt, pendingChange } = message;

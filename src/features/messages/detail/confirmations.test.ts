@@ -1,5 +1,6 @@
 import type { Message } from '@/lib/api/types';
 import { buildMessage, buildOccurrence } from '@/test/factories';
+import { buildMutation } from '@/test/sync/factories';
 
 import { getCancelConfirmation, getDeleteConfirmation } from './confirmations';
 
@@ -15,7 +16,7 @@ it.each<[Partial<Message>, string]>([
     'and it won’t repeat.',
   ],
 ])('says what Cancel does to %j', (overrides, expectedText) => {
-  expect(getCancelConfirmation(buildMessage(overrides)).description).toContain(expectedText);
+  expect(getCancelConfirmation(buildMessage(overrides), true).description).toContain(expectedText);
 });
 
 it.each<[string, Partial<Message>, string]>([
@@ -26,5 +27,24 @@ it.each<[string, Partial<Message>, string]>([
     'The message and its delivery history will be gone for good.',
   ],
 ])('says what Delete does to a %s message', (_description, overrides, expectedText) => {
-  expect(getDeleteConfirmation(buildMessage(overrides)).description).toBe(expectedText);
+  expect(getDeleteConfirmation(buildMessage(overrides), true).description).toBe(expectedText);
+});
+
+describe.each([
+  ['Cancel', getCancelConfirmation],
+  ['Delete', getDeleteConfirmation],
+])('%s while offline', (_action, getConfirmation) => {
+  it('warns that a scheduled message will still be sent', () => {
+    expect(getConfirmation(buildMessage(), false).description).toBe(
+      'You’re offline, so it will still be sent unless you reconnect first.',
+    );
+  });
+
+  it('says that a message that never reached the server is removed', () => {
+    const message = { ...buildMessage(), pendingChange: buildMutation({ action: 'create' }) };
+
+    expect(getConfirmation(message, false).description).toBe(
+      'It won’t be sent. It’s only on this phone, so it will be gone for good.',
+    );
+  });
 });

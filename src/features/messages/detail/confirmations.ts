@@ -1,9 +1,13 @@
 import type { CountryCode } from 'libphonenumber-js/max';
 
-import type { Delivery, DeliveryError, Message } from '@/lib/api/types';
+import { isUnapplied } from '@/features/sync/queue/queue-rules';
+import type { CachedMessage, Local } from '@/features/sync/types';
+import type { Delivery, DeliveryError } from '@/lib/api/types';
 import type { DateFormatter } from '@/lib/dates';
 import { formatPersonName } from '@/lib/phone-numbers';
 import { formatCount } from '@/lib/text';
+
+import { hasUnsentTexts } from '../api/local-message';
 
 export type Confirmation = {
   title: string;
@@ -13,32 +17,54 @@ export type Confirmation = {
   isDestructive?: boolean;
 };
 
-export function getCancelConfirmation(message: Message): Confirmation {
+const OFFLINE_WARNING = 'You’re offline, so it will still be sent unless you reconnect first.';
+
+export function getCancelConfirmation(
+  message: Local<CachedMessage>,
+  isOnline: boolean,
+): Confirmation {
   return {
     title: 'Cancel this message?',
-    description: `${describeStop(message)} You’ll find it under Cancelled/Failed.`,
+    description: describeStop(message, isOnline, 'You’ll find it under Cancelled/Failed.'),
     confirmLabel: 'Cancel message',
     dismissLabel: 'Keep it',
     isDestructive: true,
   };
 }
 
-export function getDeleteConfirmation(message: Message): Confirmation {
-  const isActive = message.state === 'scheduled' || message.state === 'sending';
-  const removal = message.latestOccurrence
+export function getDeleteConfirmation(
+  message: Local<CachedMessage>,
+  isOnline: boolean,
+): Confirmation {
+  const removalText = message.latestOccurrence
     ? 'The message and its delivery history will be gone for good.'
     : 'The message will be gone for good.';
 
   return {
     title: 'Delete this message?',
-    description: isActive ? `${describeStop(message)} ${removal}` : removal,
+    description: hasUnsentTexts(message)
+      ? describeStop(message, isOnline, removalText)
+      : removalText,
     confirmLabel: 'Delete message',
     dismissLabel: 'Keep it',
     isDestructive: true,
   };
 }
 
-function describeStop({ state, repeat, nextRunAt }: Message): string {
+/** `resultText` is appended only when the server can stop the message now. */
+function describeStop(
+  message: Local<CachedMessage>,
+  isOnline: boolean,
+  resultText: string,
+): string {
+  const { pendingChange } = message;
+  if (pendingChange?.action === 'create' && isUnapplied(pendingChange)) {
+    return 'It won’t be sent. It’s only on this phone, so it will be gone for good.';
+  }
+  return isOnline ? `${describeUnsentTexts(message)} ${resultText}` : OFFLINE_WARNING;
+}
+
+function describeUnsentTexts({ state, repeat, nextRunAt }: CachedMessage): string {
   if (state === 'sending') {
     const repeatEffect = nextRunAt ? ', and it won’t repeat' : '';
     return `Anyone still waiting won’t get it${repeatEffect}. Texts already sent can’t be taken back.`;

@@ -47,6 +47,12 @@ function CardRowContent({ item, resendControl, onModeChange }: ItemProps<CardRow
   switch (item.type) {
     case 'recipient':
       return <RecipientRow recipient={item.recipient} />;
+    case 'unloadedRecipients':
+      return (
+        <Text variant="caption" color="muted" className="my-3">
+          And {item.recipientCount} more
+        </Text>
+      );
     case 'delivery':
       return <DeliveryRow delivery={item.delivery} />;
     case 'formerText':

@@ -1,4 +1,5 @@
-import type { Delivery, Message, Occurrence, Recipient, User } from '@/lib/api/types';
+import type { CachedMessage } from '@/features/sync/types';
+import type { Delivery, Occurrence, Recipient, User } from '@/lib/api/types';
 import { renderSmsText } from '@rules/sms-text';
 
 import { isFailure } from './delivery-status';
@@ -13,6 +14,7 @@ export type SectionModes = Partial<Record<string, SectionMode>>;
 
 type RowContent =
   | { type: 'recipient'; recipient: Recipient }
+  | { type: 'unloadedRecipients'; recipientCount: number }
   | { type: 'delivery'; delivery: Delivery }
   | { type: 'formerText'; text: string }
   | { type: 'occurrenceToggle'; occurrence: Occurrence; isExpanded: boolean }
@@ -28,7 +30,7 @@ export type DetailItem =
   | (ItemKeys & { type: 'occurrenceHeader'; occurrence: Occurrence });
 
 type DetailState = {
-  message: Message;
+  message: CachedMessage;
   sender: User;
   occurrences: Occurrence[];
   modes: SectionModes;
@@ -46,24 +48,37 @@ export function buildDetailItems(state: DetailState): DetailItem[] {
   ];
 }
 
-function hasSameRecipients(message: Message, occurrence: Occurrence | undefined): boolean {
+/** Until its detail has loaded, a message has only the first recipient, from its list row. */
+function listLoadedRecipients({ recipients, firstRecipient }: CachedMessage): Recipient[] {
+  return recipients ?? [firstRecipient];
+}
+
+function hasSameRecipients(message: CachedMessage, occurrence: Occurrence | undefined): boolean {
   const phones = new Set(occurrence?.deliveries.map((delivery) => delivery.phoneE164));
   return (
     phones.size === message.recipientCount &&
-    message.recipients.every((recipient) => phones.has(recipient.phoneE164))
+    listLoadedRecipients(message).every((recipient) => phones.has(recipient.phoneE164))
   );
 }
 
 function buildRecipientItems({ message, occurrences, modes }: DetailState): DetailItem[] {
   const sectionKey = RECIPIENTS_SECTION_KEY;
-  const rows = message.recipients.map((recipient): RowContent => ({
+  const rows = listLoadedRecipients(message).map((recipient): RowContent => ({
     type: 'recipient',
     recipient,
   }));
+  if (rows.length < message.recipientCount) {
+    rows.push({ type: 'unloadedRecipients', recipientCount: message.recipientCount - rows.length });
+  }
   const isOnlySection = occurrences.length === 0;
 
   return [
-    { type: 'recipientsHeader', key: sectionKey, sectionKey, recipientCount: rows.length },
+    {
+      type: 'recipientsHeader',
+      key: sectionKey,
+      sectionKey,
+      recipientCount: message.recipientCount,
+    },
     ...buildCard(sectionKey, isOnlySection ? rows : truncateRows(rows, modes[sectionKey])),
   ];
 }

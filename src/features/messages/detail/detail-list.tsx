@@ -6,10 +6,10 @@ import { Banner, List, SkeletonCard, TextButton } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
 import { OfflineBanner } from '@/features/sync/offline-banner';
 import { SyncStatus } from '@/features/sync/sync-status';
-import type { Local } from '@/features/sync/types';
+import type { CachedMessage, Local } from '@/features/sync/types';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { PagedQueryState } from '@/lib/api/query-state';
-import type { Message, Occurrence } from '@/lib/api/types';
+import type { Occurrence } from '@/lib/api/types';
 
 import type { ResendControl } from './detail-footer';
 import { DetailItemView } from './detail-item-view';
@@ -19,7 +19,7 @@ import { useViewedFailure } from './use-viewed-failure';
 import { NextPageFooter } from '../components/next-page-footer';
 
 type DetailListProps = {
-  message: Local<Message>;
+  message: Local<CachedMessage>;
   occurrencesQuery: PagedQueryState<Occurrence>;
   /** Shown under the latest occurrence. */
   resendControl: ResendControl | undefined;

@@ -5,10 +5,12 @@ import type { Message, Occurrence } from '@/lib/api/types';
 import { buildErrorReply, createApiStub } from '@/test/api-stub';
 import {
   buildDelivery,
+  buildGroup,
   buildInstant,
   buildMessage,
   buildOccurrence,
   buildPage,
+  buildRecipient,
   DAY_MS,
 } from '@/test/factories';
 import { buildFailedDelivery } from '@/test/failure-factories';
@@ -59,6 +61,36 @@ describe('content', () => {
     expect(await screen.findByText('Hello\n- Samantha')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['To Drivers', 'group-0'],
+    ['To 2 people', null],
+  ])(
+    'is titled "%s" when the second recipient’s sourceGroupId is %s',
+    async (expectedTitle, sourceGroupId) => {
+      const api = createDetailApi({
+        recipients: [
+          buildRecipient({ sourceGroupId: 'group-0' }),
+          buildRecipient({ sourceGroupId }),
+        ],
+      });
+      api.on('GET /groups', buildPage([buildGroup({ id: 'group-0', name: 'Drivers' })]));
+
+      await renderWithProviders(<MessageDetailScreen />, { api });
+
+      expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+    },
+  );
+
+  it('shows the send time of a one-off that reached nobody', async () => {
+    const api = createDetailApi({ state: 'failed', sendAt: '2027-01-05T16:30:00Z' }, [
+      FAILED_OCCURRENCE,
+    ]);
+
+    await renderWithProviders(<MessageDetailScreen />, { api });
+
+    expect(await screen.findByText('Tue, Jan 5 at 8:30 AM')).toBeOnTheScreen();
+  });
+
   it.each<[string, Partial<Message>, string]>([
     ['a one-off', { sendAt: '2027-01-08T21:00:00Z' }, 'Sends in 3 hours'],
     [
@@ -87,9 +119,7 @@ describe('content', () => {
 
     await renderWithProviders(<MessageDetailScreen />, { api });
 
-    expect(
-      await screen.findByRole('heading', { name: 'This message isn’t here' }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'It’s no longer here' })).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,5 @@
 import { Screen, StackHeader } from '@/components/ui';
-import type { Local } from '@/features/sync/types';
-import type { Message } from '@/lib/api/types';
+import type { CachedMessage, Local } from '@/features/sync/types';
 
 import { useOccurrences } from '../api';
 import { getAvailableActions } from './available-actions';
@@ -10,7 +9,7 @@ import { DetailMenu } from './detail-menu';
 import { MessageOverview } from './message-overview';
 import { useMessageActions } from './use-message-actions';
 
-type MessageDetailProps = { message: Local<Message>; onRefresh: () => Promise<unknown> };
+type MessageDetailProps = { message: Local<CachedMessage>; onRefresh: () => Promise<unknown> };
 
 export function MessageDetail({ message, onRefresh }: MessageDetailProps) {
   const occurrencesQuery = useOccurrences(message.id);

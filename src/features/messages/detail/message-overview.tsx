@@ -1,30 +1,33 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { useGroups } from '@/features/groups/api';
 import { TimeZoneNote } from '@/features/profile/time-zone-note';
 import { type Profile, useProfile } from '@/features/profile/use-profile';
-import type { Local } from '@/features/sync/types';
-import type { Message, Occurrence } from '@/lib/api/types';
+import type { CachedMessage, Local } from '@/features/sync/types';
+import type { Group, Occurrence } from '@/lib/api/types';
 import { formatPersonName } from '@/lib/phone-numbers';
+import { formatPersonCount } from '@/lib/text';
 
 import { ReceivedText } from './received-text';
 import { ScheduleCard } from './schedule-card';
 import { StateBadge } from '../components/state-badge';
 
 type MessageOverviewProps = {
-  message: Local<Message>;
+  message: Local<CachedMessage>;
   latestOccurrence: Occurrence | undefined;
   onSkip: (() => void) | undefined;
 };
 
 export function MessageOverview({ message, latestOccurrence, onSkip }: MessageOverviewProps) {
   const profile = useProfile();
+  const { data: groups = [] } = useGroups();
 
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <Text role="heading" variant="heading" className="max-w-full shrink">
-          {message.taskTitle ?? formatAddressees(message, profile)}
+          {message.taskTitle ?? formatRecipientsTitle(message, groups, profile)}
         </Text>
         {!message.pendingChange && <StateBadge state={message.state} />}
       </View>
@@ -35,9 +38,16 @@ export function MessageOverview({ message, latestOccurrence, onSkip }: MessageOv
   );
 }
 
-function formatAddressees({ firstRecipient, recipientCount }: Message, profile: Profile): string {
+function formatRecipientsTitle(
+  { firstRecipient, recipientCount, recipients }: CachedMessage,
+  groups: Group[],
+  profile: Profile,
+): string {
   if (recipientCount > 1) {
-    return `To ${recipientCount} people`;
+    const group = groups.find(({ id }) =>
+      recipients?.every(({ sourceGroupId }) => sourceGroupId === id),
+    );
+    return `To ${group?.name ?? formatPersonCount(recipientCount)}`;
   }
   return firstRecipient.phoneE164 === profile.phoneE164
     ? 'To myself'

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 
 import { SmsBubble, Text, TextButton } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
-import type { Message, Occurrence } from '@/lib/api/types';
+import type { CachedMessage } from '@/features/sync/types';
+import type { Occurrence } from '@/lib/api/types';
 import { renderSmsText } from '@rules/sms-text';
 
 const COLLAPSED_LINE_COUNT = 7;
 /** A text with more characters than this overflows COLLAPSED_LINE_COUNT lines on any phone. */
 const MAX_UNCOLLAPSED_LENGTH = 400;
 
-type ReceivedTextProps = { message: Message; latestOccurrence: Occurrence | undefined };
+type ReceivedTextProps = { message: CachedMessage; latestOccurrence: Occurrence | undefined };
 
 /** Shows the SMS of the first recipient: the next one if there is one, else the one that was sent. */
 export function ReceivedText({ message, latestOccurrence }: ReceivedTextProps) {

@@ -11,14 +11,13 @@ import {
   type Tone,
 } from '@/components/ui';
 import { useDateFormatter } from '@/features/profile/use-profile';
-import type { Local } from '@/features/sync/types';
-import type { Message } from '@/lib/api/types';
+import type { CachedMessage, Local } from '@/features/sync/types';
 import { parseLocalDate } from '@/lib/dates';
 
 import { getScheduleSummary } from './schedule-summary';
 import { SendingProgress } from '../components/sending-progress';
 
-type ScheduleCardProps = { message: Local<Message>; onSkip: (() => void) | undefined };
+type ScheduleCardProps = { message: Local<CachedMessage>; onSkip: (() => void) | undefined };
 
 export function ScheduleCard({ message, onSkip }: ScheduleCardProps) {
   const formatter = useDateFormatter();

@@ -1,8 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { IconName, Tone } from '@/components/ui';
-import type { Local } from '@/features/sync/types';
-import type { Message } from '@/lib/api/types';
+import type { CachedMessage, Local } from '@/features/sync/types';
 import type { DateFormatter } from '@/lib/dates';
 
 import { formatDayAndTime } from '../message-text';
@@ -10,9 +9,9 @@ import { REPEAT_LABELS } from '../schedule/repeat-labels';
 
 export type ScheduleSummary = { icon: IconName; tone: Tone; title: string; caption: string };
 
-/** Describes the next occurrence or its absence. Returns null for a one-off that has started. */
+/** Describes the next occurrence or its absence. Returns null for a one-off that is sending. */
 export function getScheduleSummary(
-  message: Local<Message>,
+  message: Local<CachedMessage>,
   formatter: DateFormatter,
 ): ScheduleSummary | null {
   const { nextRunAt, repeat, pendingChange } = message;
@@ -35,19 +34,19 @@ export function getScheduleSummary(
 }
 
 function getEndedSummary(
-  { state, repeat, sendAt, latestOccurrence }: Message,
+  { state, repeat, sendAt, latestOccurrence }: CachedMessage,
   formatter: DateFormatter,
 ): ScheduleSummary | null {
-  if (latestOccurrence === null) {
+  if (repeat === 'none' && state === 'sending') {
+    return null;
+  }
+  if (repeat === 'none' || latestOccurrence === null) {
     return {
       icon: 'calendar-outline',
       tone: 'muted',
       title: formatDayAndTime(sendAt, formatter),
-      caption: 'Cancelled before anything was sent',
+      caption: latestOccurrence ? 'Send time' : 'Cancelled before anything was sent',
     };
-  }
-  if (repeat === 'none') {
-    return null;
   }
   return {
     icon: 'repeat',
@@ -63,9 +62,9 @@ function formatCountdown(nextRunAt: string, currentTime: Date): string {
     : `Sends in ${formatDistanceStrict(nextRunAt, currentTime)}`;
 }
 
-/** Returns "Weekly until Mar 1 · then Jan 18, Jan 25". */
+/** Returns "Weekly until Mar 1 · then Jan 18 and Jan 25". */
 function formatRepeatCaption(
-  { repeat, repeatUntil, nextOccurrences }: Message,
+  { repeat, repeatUntil, nextOccurrences = [] }: CachedMessage,
   formatter: DateFormatter,
 ): string {
   const rule = repeatUntil

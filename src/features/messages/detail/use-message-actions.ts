@@ -2,7 +2,9 @@ import { useNavigation } from 'expo-router';
 
 import { showSuccessToast, showWarningToast } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
-import type { Delivery, Message } from '@/lib/api/types';
+import { useIsOnline } from '@/features/sync/hooks';
+import type { CachedMessage, Local } from '@/features/sync/types';
+import type { Delivery } from '@/lib/api/types';
 import { navigateBack } from '@/lib/navigation';
 import { formatPersonCount } from '@/lib/text';
 
@@ -17,10 +19,11 @@ import { useConfirmedAction } from './use-confirmed-action';
 import { hasUnsentTexts } from '../api/local-message';
 
 /** Each request function asks for confirmation where one is needed. Render `confirmSheet`. */
-export function useMessageActions(message: Message) {
+export function useMessageActions(message: Local<CachedMessage>) {
   const navigation = useNavigation();
   const { region } = useProfile();
   const formatter = useDateFormatter();
+  const isOnline = useIsOnline();
   const cancelMutation = useCancelMessage();
   const deleteMutation = useDeleteMessage();
   const skipMutation = useSkipOccurrence();
@@ -35,7 +38,7 @@ export function useMessageActions(message: Message) {
   }
 
   function requestCancel() {
-    requestAction(getCancelConfirmation(message), async () => {
+    requestAction(getCancelConfirmation(message, isOnline), async () => {
       const { status } = await cancelMutation.mutateAsync(id);
       if (status === 'queued') {
         showWarningToast('Not cancelled yet. Reconnect to stop it.');
@@ -49,7 +52,7 @@ export function useMessageActions(message: Message) {
   }
 
   function requestDelete() {
-    requestAction(getDeleteConfirmation(message), async () => {
+    requestAction(getDeleteConfirmation(message, isOnline), async () => {
       const { status } = await deleteMutation.mutateAsync(id);
       if (status === 'queued' && hasUnsentTexts(message)) {
         showWarningToast('Not deleted yet. Reconnect to stop it.');
@@ -65,7 +68,7 @@ export function useMessageActions(message: Message) {
     if (nextRunAt === null) {
       return;
     }
-    requestAction(getSkipConfirmation(nextRunAt, nextOccurrences[1], formatter), async () => {
+    requestAction(getSkipConfirmation(nextRunAt, nextOccurrences?.[1], formatter), async () => {
       await skipMutation.mutateAsync({ id, occurrenceAt: nextRunAt });
       showSuccessToast(`Skipped ${formatter.formatWeekdayDate(nextRunAt)}`);
     });
