@@ -6,7 +6,8 @@ import {
   StackHeader,
   useDiscardGuard,
 } from '@/components/ui';
-import { createPhoneInput } from '@/lib/phone-numbers';
+import { OfflineBanner } from '@/features/sync/offline-banner';
+import { createPhoneInput, phoneInputSchema } from '@/lib/phone-numbers';
 
 import { ProfileFields } from './components/profile-fields';
 import { formatTimeZoneName } from './time-zones';
@@ -20,6 +21,8 @@ export function EditProfileScreen() {
     handleSaved,
   );
   const selectedTimeZone = form.values.timeZone;
+  const enteredPhoneE164 = phoneInputSchema.safeParse(form.values.phoneE164).data;
+  const hasNewNumber = enteredPhoneE164 !== undefined && enteredPhoneE164 !== phoneE164;
   const { discardSheet, closeForm } = useDiscardGuard(form.isDirty);
 
   function handleSaved() {
@@ -32,9 +35,20 @@ export function EditProfileScreen() {
       header={<StackHeader isModal title="Profile" />}
       footer={<Button label="Save" isLoading={form.isSaving} onPress={form.submitForm} />}
     >
+      <OfflineBanner className="mb-4" />
       <ProfileFields
         form={form}
-
+        phoneNotice={
+          hasNewNumber && (
+            <Banner
+              tone="warning"
+              icon="alarm-outline"
+              title="Reminders keep your old number"
+              description="To move one that’s already scheduled, edit it, remove the old number and tap Myself."
+              className="-mt-2"
+            />
+          )
+        }
         timeZoneNotice={
           selectedTimeZone !== timeZone && (
             <Banner

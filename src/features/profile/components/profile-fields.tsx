@@ -7,9 +7,13 @@ import { formatSignature } from '@rules/sms-text';
 import type { ProfileForm } from '../use-profile-form';
 import { TimeZoneField } from './time-zone-field';
 
-type ProfileFieldsProps = { form: ProfileForm; timeZoneNotice?: ReactNode };
+type ProfileFieldsProps = {
+  form: ProfileForm;
+  phoneNotice?: ReactNode;
+  timeZoneNotice?: ReactNode;
+};
 
-export function ProfileFields({ form, timeZoneNotice }: ProfileFieldsProps) {
+export function ProfileFields({ form, phoneNotice, timeZoneNotice }: ProfileFieldsProps) {
   const { values, updateValues } = form;
   // A number is invalid until its last digit, so errors wait for the first attempt to save.
   const errors = form.failure ? form.errors : {};
@@ -32,6 +36,7 @@ export function ProfileFields({ form, timeZoneNotice }: ProfileFieldsProps) {
         error={errors.phoneE164}
         onChange={(phoneE164) => updateValues({ phoneE164 })}
       />
+      {phoneNotice}
       <TimeZoneField
         value={values.timeZone}
         error={errors.timeZone}

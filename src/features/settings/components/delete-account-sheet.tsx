@@ -2,12 +2,18 @@ import { ConfirmSheet, FieldErrorText, type SheetControlProps, Text } from '@/co
 import { useDeleteAccount } from '@/features/auth/api';
 import { getErrorMessage } from '@/lib/api/errors';
 
-export function DeleteAccountSheet(props: SheetControlProps) {
+export function DeleteAccountSheet({ isOpen, onClose }: SheetControlProps) {
   const deleteAccount = useDeleteAccount();
+
+  function closeSheet() {
+    deleteAccount.reset();
+    onClose();
+  }
 
   return (
     <ConfirmSheet
-      {...props}
+      isOpen={isOpen}
+      onClose={closeSheet}
       isDestructive
       title="Delete your account?"
       description="Nothing more will be sent. Your messages, groups and templates will be deleted for good."

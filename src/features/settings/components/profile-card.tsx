@@ -8,7 +8,9 @@ import { formatPhoneNumber } from '@/lib/phone-numbers';
 
 export function ProfileCard() {
   const { displayName, phoneE164, region, timeZone } = useProfile();
-  const details = `${formatPhoneNumber(phoneE164, region)} · ${formatTimeZoneName(timeZone)}`;
+  // No-break spaces keep the name in one piece where the line wraps.
+  const timeZoneName = formatTimeZoneName(timeZone).replaceAll(' ', '\u00A0');
+  const details = `${formatPhoneNumber(phoneE164, region)} · ${timeZoneName}`;
 
   return (
     <Card>

@@ -1,4 +1,4 @@
-import { Card, Divider, ListRow, SectionHeader, Stepper, Text } from '@/components/ui';
+import { Card, Divider, SectionHeader, Text } from '@/components/ui';
 import { formatDuration } from '@/lib/dates';
 import {
   MAX_LEAD_DAYS,
@@ -8,6 +8,7 @@ import {
 } from '@rules/limits';
 
 import { useSendingSetting } from '../use-sending-setting';
+import { StepperRow } from './stepper-row';
 
 const EXAMPLE_RECIPIENT_COUNT = 30;
 
@@ -20,36 +21,26 @@ export function SendingSection() {
     <>
       <SectionHeader title="Sending" />
       <Card>
-        <ListRow
+        <StepperRow
           icon="timer-outline"
           tone="secondary"
           title="Delay between texts"
           subtitle={`${EXAMPLE_RECIPIENT_COUNT} people take ${exampleDuration}`}
-          trailing={
-            <Stepper
-              label="delay between texts"
-              valueText={`${sendDelay.value} s`}
-              min={MIN_SEND_DELAY_SEC}
-              max={MAX_SEND_DELAY_SEC}
-              {...sendDelay}
-            />
-          }
+          valueText={`${sendDelay.value} s`}
+          min={MIN_SEND_DELAY_SEC}
+          max={MAX_SEND_DELAY_SEC}
+          {...sendDelay}
         />
         <Divider />
-        <ListRow
+        <StepperRow
           icon="flag-outline"
           tone="warning"
           title="Days before deadline"
           subtitle="For suggested dates"
-          trailing={
-            <Stepper
-              label="days before deadline"
-              valueText={String(leadDays.value)}
-              min={MIN_LEAD_DAYS}
-              max={MAX_LEAD_DAYS}
-              {...leadDays}
-            />
-          }
+          valueText={String(leadDays.value)}
+          min={MIN_LEAD_DAYS}
+          max={MAX_LEAD_DAYS}
+          {...leadDays}
         />
       </Card>
       <Text variant="caption" color="muted" className="px-0.5 pt-2">
