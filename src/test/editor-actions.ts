@@ -9,10 +9,6 @@ import { buildMessage, buildTemplate } from './factories';
 import { renderWithProviders } from './render';
 import { fillField, pressButton } from './user-actions';
 
-// A test imports this module before the screen under test, so that the screen gets these mocks.
-jest.mock('expo-router', () => jest.requireActual('./router-mock'));
-jest.mock('expo-router/react-navigation', () => jest.requireActual('./router-mock'));
-
 /** A Friday, at 10:00 in the user's time zone. */
 const CURRENT_TIME = new Date('2027-01-08T10:00-08:00');
 

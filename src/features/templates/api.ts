@@ -1,11 +1,10 @@
-import { useMemo } from 'react';
-
 import { defineCollection, useCollection, useCollectionRecord } from '@/features/sync/collection';
 import type { Local } from '@/features/sync/types';
 import { useCreateRecord, useUpdateRecord } from '@/features/sync/write-hooks';
 import type { QueryState } from '@/lib/api/query-state';
 import type { Template } from '@/lib/api/types';
-import { containsSearchWords, normalizeSearchText } from '@/lib/text';
+
+import { searchTemplates } from './search-templates';
 
 export const templateCollection = defineCollection({
   name: 'template',
@@ -18,26 +17,8 @@ export const templateCollection = defineCollection({
 });
 
 export function useTemplates(search = ''): QueryState<Local<Template>[]> {
-  const { data: templates, ...state } = useCollection(templateCollection);
-  const isSearching = search.trim() !== '';
-
-  const searchIndex = useMemo(
-    () =>
-      (isSearching ? templates : undefined)?.map((template) => ({
-        template,
-        text: normalizeSearchText(`${template.title} ${template.body}`),
-      })),
-    [isSearching, templates],
-  );
-  const matches = useMemo(
-    () =>
-      searchIndex
-        ?.filter(({ text }) => containsSearchWords(text, search))
-        .map(({ template }) => template),
-    [searchIndex, search],
-  );
-
-  return { ...state, data: matches ?? templates };
+  const query = useCollection(templateCollection);
+  return { ...query, data: query.data && searchTemplates(query.data, search) };
 }
 
 export const useTemplate = (id: string | undefined) => useCollectionRecord(templateCollection, id);

@@ -7,6 +7,9 @@ import { fillField, pressButton } from '@/test/user-actions';
 
 import { EditTemplateScreen, NewTemplateScreen } from './template-editor-screen';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));
+
 function renderEdit(template: Template) {
   return renderEditor(<EditTemplateScreen />, {
     params: { id: template.id },

@@ -9,6 +9,8 @@ import { fillField, pressButton } from '@/test/user-actions';
 
 import { TemplatesScreen } from './templates-screen';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+
 function renderTemplates(templates: Template[]) {
   return renderEditor(<TemplatesScreen />, { routes: { 'GET /templates': buildPage(templates) } });
 }

@@ -6,6 +6,9 @@ import { fillField, pressButton } from '@/test/user-actions';
 
 import { NewMessageScreen } from '../editor/new-message-screen';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));
+
 it('counts the signature in the size', async () => {
   await renderEditor(<NewMessageScreen />);
 

@@ -2,10 +2,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput as NativeTextInput } from 'react-native';
 import { twMerge } from 'tailwind-variants';
 
-import { Card, Divider, Field, TextButton, TextInput } from '@/components/ui';
+import { Card, Divider, Field, TextInput } from '@/components/ui';
 
 import { insertText } from './body-text';
-import { PlaceholderMenu } from './placeholder-menu';
+import { PlaceholderMenu, PlaceholderMenuToggle } from './placeholder-menu';
 import type { RenderContext } from './sms-size';
 import { SmsSizeSummary } from './sms-size-summary';
 import { FieldToolbar } from '../components/field-toolbar';
@@ -75,12 +75,7 @@ export function BodyField({
         {renderActions && (
           <FieldToolbar>
             {renderActions(insertAtCursor)}
-            <TextButton
-              label="Name"
-              aria-label={`${isMenuOpen ? 'Hide' : 'Show'} name, task and deadline placeholders`}
-              icon={isMenuOpen ? 'remove' : 'add'}
-              onPress={() => setIsMenuOpen(!isMenuOpen)}
-            />
+            <PlaceholderMenuToggle isOpen={isMenuOpen} onPress={() => setIsMenuOpen(!isMenuOpen)} />
           </FieldToolbar>
         )}
         {isMenuOpen && (

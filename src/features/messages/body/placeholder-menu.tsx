@@ -1,7 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Chip, Text } from '@/components/ui';
+import { Chip, IconButton, Text, TextButton } from '@/components/ui';
 import { PLACEHOLDERS } from '@rules/sms-text';
+
+/** In a narrower window, the toggle's label would wrap the toolbar to a second line. */
+const MIN_WINDOW_WIDTH_FOR_LABEL = 350;
 
 const PLACEHOLDER_LABELS: Record<(typeof PLACEHOLDERS)[number], string> = {
   '{first name}': 'First name',
@@ -25,8 +28,33 @@ export function PlaceholderMenu({ onSelect }: { onSelect: (placeholder: string) 
         ))}
       </View>
       <Text variant="caption" color="muted" className="pt-0.5">
-        Tap to insert. We fill it in for each person.
+        Tap to insert. Filled in for each person.
       </Text>
     </View>
+  );
+}
+
+export function PlaceholderMenuToggle({
+  isOpen,
+  onPress,
+}: {
+  isOpen: boolean;
+  onPress: () => void;
+}) {
+  const { width } = useWindowDimensions();
+  const icon = isOpen ? 'chevron-up' : 'add';
+  const label = `${isOpen ? 'Hide' : 'Show'} name, task and deadline placeholders`;
+
+  return width < MIN_WINDOW_WIDTH_FOR_LABEL ? (
+    <IconButton
+      icon={icon}
+      label={label}
+      size={20}
+      color="accent"
+      className="-mr-3"
+      onPress={onPress}
+    />
+  ) : (
+    <TextButton icon={icon} label="Name" aria-label={label} onPress={onPress} />
   );
 }

@@ -9,6 +9,9 @@ import { fillField, pressButton } from '@/test/user-actions';
 
 import { EditMessageScreen } from './edit-message-screen';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));
+
 const POLL_INTERVAL_MS = 15_000;
 const RUNNING_REPEAT: Partial<Message> = {
   repeat: 'weekly',
@@ -47,6 +50,15 @@ it('sends only the body after a text edit', async () => {
   await pressButton(/^Save for/);
 
   expect(getSentChanges(api)).toEqual([{ body: 'New text' }]);
+});
+
+it('sends nothing when nothing was changed', async () => {
+  const api = await renderEdit(buildMessage());
+
+  await pressButton(/^Save for/);
+
+  expect(router.back).toHaveBeenCalledTimes(1);
+  expect(getSentChanges(api)).toEqual([]);
 });
 
 it('sends only sendAt after a time change', async () => {

@@ -28,6 +28,7 @@ export function EditMessageScreen() {
       submitLabel={editedMessage ? 'Save' : 'Schedule as new'}
       initialDraft={createEditDraft(initialMessage)}
       editedMessage={editedMessage}
+      sourceMessage={message}
       banner={message?.state !== 'scheduled' && <NotEditableBanner message={message} />}
     />
   );

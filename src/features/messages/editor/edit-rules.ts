@@ -1,4 +1,4 @@
-import type { Local } from '@/features/sync/types';
+import type { Local, PendingChange } from '@/features/sync/types';
 import type { Message, MessageInput } from '@/lib/api/types';
 import { getChangedFields } from '@/lib/use-draft-form';
 import { MAX_TASK_TITLE_LENGTH } from '@rules/limits';
@@ -8,6 +8,14 @@ import { createEditDraft, getDisplayedSendAt, type MessageDraft } from './messag
 /** Whether `message` can be edited now, or after the occurrence that it is sending. */
 export function hasEditableOccurrence({ state, nextRunAt }: Message): boolean {
   return state === 'scheduled' || (state === 'sending' && nextRunAt !== null);
+}
+
+/** Returns the queued edit that can never apply, because `message` has ended or was cancelled. */
+export function findLateEdit(message: Local<Message>): PendingChange | undefined {
+  const { pendingChange } = message;
+  return pendingChange?.action === 'update' && !hasEditableOccurrence(message)
+    ? pendingChange
+    : undefined;
 }
 
 /**

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { Button, Text } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 
@@ -28,14 +26,7 @@ export function MessageFormFooter({
   const firstRunAt = getFirstRunAt(draft, timeZone);
   const sendAt = firstRunAt && new Date(firstRunAt) > formatter.currentTime ? firstRunAt : null;
   const recipientCount = draft.recipients.length;
-  const estimate = useMemo(
-    () => formatSendEstimate({ recipientCount, sendDelaySec, sendAt }, formatter),
-    [recipientCount, sendDelaySec, sendAt, formatter],
-  );
-  const timeText = useMemo(
-    () => (sendAt ? formatShortDateTime(sendAt, formatter) : null),
-    [sendAt, formatter],
-  );
+  const estimate = formatSendEstimate({ recipientCount, sendDelaySec, sendAt }, formatter);
 
   return (
     <>
@@ -46,7 +37,9 @@ export function MessageFormFooter({
       )}
       <OfflineNote />
       <Button
-        label={timeText ? `${submitLabel} for ${timeText}` : submitLabel}
+        label={
+          sendAt ? `${submitLabel} for ${formatShortDateTime(sendAt, formatter)}` : submitLabel
+        }
         isLoading={isSaving}
         isDisabled={isDisabled}
         onPress={onSubmit}

@@ -3,39 +3,28 @@ import { View } from 'react-native';
 
 import { FormScreen, StackHeader, Text } from '@/components/ui';
 import { SyncStatus } from '@/features/sync/sync-status';
-import type { Local } from '@/features/sync/types';
 import { InsertTemplateButton } from '@/features/templates/components/insert-template-button';
 import { SaveAsTemplateButton } from '@/features/templates/components/save-as-template-button';
-import type { Message } from '@/lib/api/types';
 import { useScrollToError } from '@/lib/use-scroll-to-error';
 
-import type { MessageDraft } from './message-draft';
 import { MessageFormFooter } from './message-form-footer';
 import { RecipientsField } from './recipients/recipients-field';
 import { ScheduleSection } from './schedule-section';
-import { useMessageForm } from './use-message-form';
+import { type MessageFormOptions, useMessageForm } from './use-message-form';
 import { BodyField } from '../body/body-field';
 
-type MessageFormProps = {
+type MessageFormProps = MessageFormOptions & {
   title: string;
   /** Starts the button's label, which ends with the send time. */
   submitLabel: string;
-  initialDraft: MessageDraft;
-  editedMessage?: Local<Message>;
   /** Pinned under the header, so that it is seen wherever the form is scrolled to. */
   banner?: ReactNode;
 };
 
-export function MessageForm({
-  title,
-  submitLabel,
-  initialDraft,
-  editedMessage,
-  banner,
-}: MessageFormProps) {
-  const form = useMessageForm(initialDraft, editedMessage);
+export function MessageForm({ title, submitLabel, banner, ...options }: MessageFormProps) {
+  const { editedMessage } = options;
+  const form = useMessageForm(options);
   const { values: draft, errors, updateValues } = form;
-  const { body, ...draftWithoutBody } = draft;
   const recipientsRef = useRef<View>(null);
   const bodyRef = useRef<View>(null);
   const scheduleRef = useRef<View>(null);
@@ -78,14 +67,14 @@ export function MessageForm({
         </View>
         <View ref={bodyRef} collapsable={false}>
           <BodyField
-            value={body}
+            value={draft.body}
             renderContext={draft}
             error={errors.body}
-            onChange={(text) => updateValues({ body: text })}
+            onChange={(body) => updateValues({ body })}
             renderActions={(insertAtCursor) => (
               <>
                 <InsertTemplateButton onInsert={insertAtCursor} />
-                <SaveAsTemplateButton body={body} />
+                <SaveAsTemplateButton body={draft.body} />
               </>
             )}
           />
@@ -94,7 +83,7 @@ export function MessageForm({
           </Text>
         </View>
         <View ref={scheduleRef} collapsable={false}>
-          <ScheduleSection draft={draftWithoutBody} errors={errors} onChange={updateValues} />
+          <ScheduleSection draft={draft} errors={errors} onChange={updateValues} />
         </View>
       </View>
       {form.discardSheet}

@@ -9,6 +9,9 @@ import { pressButton } from '@/test/user-actions';
 
 import { NewMessageScreen } from './new-message-screen';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));
+
 describe('saving', () => {
   it('creates the message and closes', async () => {
     const api = await renderEditor(<NewMessageScreen />);

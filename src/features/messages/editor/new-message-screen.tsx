@@ -31,5 +31,12 @@ export function NewMessageScreen() {
   if (!initialDraft) {
     return <EditorFallbackScreen title={TITLE} query={unavailableQuery ?? messageQuery} />;
   }
-  return <MessageForm title={TITLE} submitLabel="Schedule" initialDraft={initialDraft} />;
+  return (
+    <MessageForm
+      title={TITLE}
+      submitLabel="Schedule"
+      initialDraft={initialDraft}
+      sourceMessage={messageQuery.data}
+    />
+  );
 }

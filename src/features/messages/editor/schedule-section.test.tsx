@@ -6,6 +6,9 @@ import { fillField, pressButton } from '@/test/user-actions';
 
 import { NewMessageScreen } from './new-message-screen';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));
+
 async function pickDeadline(localDate: string) {
   await pressButton(/^Task and deadline/);
   await pressButton(/^Deadline/);
@@ -110,4 +113,12 @@ it('warns when the send time is after the deadline', async () => {
   await selectOption('Mon 9 AM');
 
   expect(screen.getByText('This goes out after the deadline.')).toBeVisible();
+});
+
+it('marks the task as required once the text refers to its deadline', async () => {
+  await renderEditor(<NewMessageScreen />);
+
+  await fillField('Message', 'Due {deadline}');
+
+  expect(screen.getByRole('button', { name: 'Task and deadline, Required' })).toBeVisible();
 });

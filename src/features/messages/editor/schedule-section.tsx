@@ -1,14 +1,14 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 
 import { Divider, SectionHeader, TextButton } from '@/components/ui';
 import { useDateFormatter, useProfile } from '@/features/profile/use-profile';
 import type { FormErrors } from '@/lib/use-draft-form';
+import { findMissingPlaceholderFields } from '@rules/sms-text';
 
 import type { MessageDraft } from './message-draft';
 import { listSendTimeWarnings, type SendTimeWarning } from './send-time-warnings';
 import { TaskRow } from './task-row';
 import { FieldNote, type FieldNoteProps } from '../components/field-note';
-import { arePropsEqual } from '../schedule/are-props-equal';
 import { ScheduleFields } from '../schedule/schedule-fields';
 import { formatShortDateTime } from '../schedule/schedule-text';
 import { suggestSendAt, type TimePresetId } from '../schedule/time-presets';
@@ -21,16 +21,12 @@ const WARNING_NOTES: Record<SendTimeWarning, Pick<FieldNoteProps, 'icon' | 'text
 };
 
 type ScheduleSectionProps = {
-  draft: Omit<MessageDraft, 'body'>;
+  draft: MessageDraft;
   errors: FormErrors<MessageDraft>;
   onChange: (changes: Partial<MessageDraft>) => void;
 };
 
-export const ScheduleSection = memo(function ScheduleSection({
-  draft,
-  errors,
-  onChange,
-}: ScheduleSectionProps) {
+export function ScheduleSection({ draft, errors, onChange }: ScheduleSectionProps) {
   const profile = useProfile();
   const formatter = useDateFormatter();
   const [appliedSuggestion, setAppliedSuggestion] = useState<string | null>(null);
@@ -70,6 +66,7 @@ export const ScheduleSection = memo(function ScheduleSection({
         <Divider />
         <TaskRow
           task={draft}
+          isRequired={findMissingPlaceholderFields(draft).length > 0}
           errors={errors}
           onChangeTitle={(taskTitle) => onChange({ taskTitle })}
           onChangeDeadline={changeDeadline}
@@ -91,4 +88,4 @@ export const ScheduleSection = memo(function ScheduleSection({
       </ScheduleFields>
     </>
   );
-}, arePropsEqual);
+}

@@ -8,7 +8,7 @@ export type SendTimeWarning = 'after_deadline' | 'night_time';
 
 /** Lists what is unusual about the send time. A warning never prevents saving. */
 export function listSendTimeWarnings(
-  draft: Omit<MessageDraft, 'body'>,
+  draft: MessageDraft,
   { phoneE164, timeZone }: Pick<Profile, 'phoneE164' | 'timeZone'>,
 ): SendTimeWarning[] {
   const sendAt = getFirstRunAt(draft, timeZone);

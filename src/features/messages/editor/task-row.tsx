@@ -13,19 +13,22 @@ type Task = Pick<MessageDraft, 'taskTitle' | 'deadline'>;
 
 type TaskRowProps = {
   task: Task;
+  /** Whether the body has a placeholder for a field that is still empty. */
+  isRequired: boolean;
   errors: FormErrors<Task>;
   onChangeTitle: (taskTitle: string | null) => void;
   onChangeDeadline: (deadline: string | null) => void;
 };
 
 export function TaskRow(props: TaskRowProps) {
-  const { task, errors } = props;
+  const { task, isRequired, errors } = props;
   const { formatLocalDate } = useDateFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
   const summary = [task.taskTitle, task.deadline && `Due ${formatLocalDate(task.deadline)}`]
     .filter(Boolean)
     .join(' · ');
+  const emptyValue = summary ? undefined : 'None';
 
   return (
     <>
@@ -34,7 +37,7 @@ export function TaskRow(props: TaskRowProps) {
         tone="warning"
         title="Task and deadline"
         subtitle={summary}
-        value={summary ? undefined : 'None'}
+        value={isRequired ? 'Required' : emptyValue}
         onPress={() => setIsSheetOpen(true)}
       />
       <FieldErrorNote error={errors.taskTitle} />

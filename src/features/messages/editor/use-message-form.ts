@@ -11,10 +11,19 @@ import { getDisplayedSendAt, type MessageDraft } from './message-draft';
 import { createMessageSchema } from './message-schema';
 import { useSaveMessage } from './use-save-message';
 
-/** Saving updates `editedMessage`, or creates a message when there is none. */
-export function useMessageForm(initialValues: MessageDraft, editedMessage?: Local<Message>) {
+export type MessageFormOptions = {
+  /** Read once. */
+  initialDraft: MessageDraft;
+  /** Saving updates this message. Without it, saving creates one. */
+  editedMessage?: Local<Message>;
+  /** The message that `initialDraft` was copied from. */
+  sourceMessage?: Local<Message>;
+};
+
+export function useMessageForm(options: MessageFormOptions) {
+  const { editedMessage, sourceMessage } = options;
   const { timeZone } = useProfile();
-  const [initialDraft] = useState(initialValues);
+  const [initialDraft] = useState(options.initialDraft);
   const { createMessage, updateMessage } = useSaveMessage();
 
   const form = useDraftForm({
@@ -26,12 +35,9 @@ export function useMessageForm(initialValues: MessageDraft, editedMessage?: Loca
     }),
     onSave: async (input) => {
       if (editedMessage) {
-        await updateMessage(
-          editedMessage.id,
-          getMessageChanges(input, initialDraft, editedMessage),
-        );
+        await updateMessage(editedMessage, getMessageChanges(input, initialDraft, editedMessage));
       } else {
-        await createMessage(input);
+        await createMessage(input, sourceMessage);
       }
       closeForm();
     },

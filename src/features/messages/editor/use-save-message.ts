@@ -1,9 +1,11 @@
 import { showSuccessToast, showWarningToast } from '@/components/ui';
 import { useDateFormatter } from '@/features/profile/use-profile';
-import { useIsOnline } from '@/features/sync/hooks';
-import type { MessageInput } from '@/lib/api/types';
+import { useIsOnline, useMutationQueue } from '@/features/sync/hooks';
+import type { Local } from '@/features/sync/types';
+import type { Message, MessageInput } from '@/lib/api/types';
 
 import { useCreateMessage, useUpdateMessage } from '../api';
+import { findLateEdit } from './edit-rules';
 import { getFirstRunAt, type Schedule } from '../schedule/schedule';
 import { formatShortDateTime } from '../schedule/schedule-text';
 
@@ -11,6 +13,7 @@ import { formatShortDateTime } from '../schedule/schedule-text';
 export function useSaveMessage() {
   const formatter = useDateFormatter();
   const isOnline = useIsOnline();
+  const { discardMutation } = useMutationQueue();
   const createMutation = useCreateMessage();
   const updateMutation = useUpdateMessage();
 
@@ -20,8 +23,13 @@ export function useSaveMessage() {
     showWarningToast(`Saved on this phone. ${text}`);
   }
 
-  async function createMessage(input: MessageInput & Schedule) {
+  async function createMessage(input: MessageInput & Schedule, sourceMessage?: Local<Message>) {
     const { status } = await createMutation.mutateAsync(input);
+    const lateEdit = sourceMessage && findLateEdit(sourceMessage);
+    if (lateEdit) {
+      // The new message now holds that edit's input.
+      discardMutation(lateEdit.id);
+    }
     if (status === 'synced') {
       const firstRunAt = getFirstRunAt(input, formatter.timeZone) ?? input.sendAt;
       showSuccessToast(`Scheduled for ${formatShortDateTime(firstRunAt, formatter)}`);
@@ -30,7 +38,14 @@ export function useSaveMessage() {
     }
   }
 
-  async function updateMessage(id: string, changes: Partial<MessageInput>) {
+  async function updateMessage(
+    { id, pendingChange }: Local<Message>,
+    changes: Partial<MessageInput>,
+  ) {
+    // A save without changes is a write only when it retries a refused one.
+    if (Object.keys(changes).length === 0 && !pendingChange?.refusal) {
+      return;
+    }
     const { status } = await updateMutation.mutateAsync({ id, ...changes });
     if (status === 'synced') {
       showSuccessToast('Changes saved');

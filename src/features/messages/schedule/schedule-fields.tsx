@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Divider } from '@/components/ui';
@@ -6,7 +6,6 @@ import { TimeZoneNote } from '@/features/profile/time-zone-note';
 import { useDateFormatter } from '@/features/profile/use-profile';
 import type { FormErrors } from '@/lib/use-draft-form';
 
-import { arePropsEqual } from './are-props-equal';
 import { RepeatRow } from './repeat-row';
 import { getFirstRunAt, type Schedule } from './schedule';
 import { SendTimeRow } from './send-time-row';
@@ -26,7 +25,7 @@ type ScheduleFieldsProps = {
 };
 
 /** The time presets, the send time and the repeat. */
-export const ScheduleFields = memo(function ScheduleFields({
+export function ScheduleFields({
   schedule,
   errors,
   presetIds,
@@ -59,4 +58,4 @@ export const ScheduleFields = memo(function ScheduleFields({
       </Card>
     </View>
   );
-}, arePropsEqual);
+}

@@ -5,6 +5,8 @@ import { fillField, pressButton } from '@/test/user-actions';
 
 import { SelfTaskSheet } from './self-task-sheet';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+
 const onClose = jest.fn();
 
 async function reopenSheet() {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button, Sheet, type SheetControlProps, Text, TextField } from '@/components/ui';
@@ -57,12 +57,7 @@ function SelfTaskForm({ initialTitle, onChangeTitle, onSaved }: SelfTaskFormProp
       onSaved();
     },
   });
-  const { taskTitle, ...schedule } = values;
-  const firstRunAt = getFirstRunAt(schedule, timeZone);
-  const submitLabel = useMemo(
-    () => formatSubmitLabel(firstRunAt, formatter),
-    [firstRunAt, formatter],
-  );
+  const submitLabel = formatSubmitLabel(getFirstRunAt(values, timeZone), formatter);
 
   return (
     <>
@@ -72,7 +67,7 @@ function SelfTaskForm({ initialTitle, onChangeTitle, onSaved }: SelfTaskFormProp
         label="Reminder"
         placeholder="What do you need to do?"
         returnKeyType="done"
-        value={taskTitle}
+        value={values.taskTitle}
         error={errors.taskTitle}
         onChangeText={(text) => {
           updateValues({ taskTitle: text });
@@ -81,7 +76,7 @@ function SelfTaskForm({ initialTitle, onChangeTitle, onSaved }: SelfTaskFormProp
       />
       <View className="-mt-1">
         <ScheduleFields
-          schedule={schedule}
+          schedule={values}
           errors={errors}
           presetIds={PRESET_IDS}
           onChange={updateValues}

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Divider, EmptyState, PickerSheet, Sheet, Touchable } from '@/components/ui';
 import { FieldToolbarButton } from '@/features/messages/components/field-toolbar';
 import { QueryFallback } from '@/lib/api/query-fallback';
-import { containsSearchWords, normalizeSearchText } from '@/lib/text';
 
 import { useTemplates } from '../api';
+import { searchTemplates } from '../search-templates';
 import { TemplateSummary } from './template-summary';
 
 const TITLE = 'Insert template';
@@ -29,11 +29,7 @@ export function InsertTemplateButton({ onInsert }: { onInsert: (body: string) =>
           onClose={closeSheet}
           title={TITLE}
           searchLabel="Search templates"
-          searchOptions={(search) =>
-            templates.filter(({ title, body }) =>
-              containsSearchWords(normalizeSearchText(`${title} ${body}`), search),
-            )
-          }
+          searchOptions={(search) => searchTemplates(templates, search)}
           getKey={(template) => template.id}
           renderOption={(template) => (
             <>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, Card, Text, Touchable } from '@/components/ui';
 import { measureLongestSms } from '@/features/messages/body/sms-size';
 import { useProfile } from '@/features/profile/use-profile';
+import { describeChange } from '@/features/sync/describe-change';
 import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
 import type { Template } from '@/lib/api/types';
@@ -14,11 +15,12 @@ import { TemplateSummary } from './template-summary';
 export function TemplateCard({ template }: { template: Local<Template> }) {
   const { id, title, body, pendingChange } = template;
   const { segmentCount } = measureLongestSms(body, SAMPLE_MESSAGE, useProfile());
+  const syncText = pendingChange && describeChange(pendingChange).title;
 
   return (
     <Card className="mb-3 px-0">
       <Touchable
-        aria-label={`${title}, ${body}`}
+        aria-label={[title, syncText, body].filter(Boolean).join(', ')}
         onPress={() => router.navigate(`/templates/${id}`)}
         className="gap-1 px-3.5 pt-3.5 pb-2.5"
       >

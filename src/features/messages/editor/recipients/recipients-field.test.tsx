@@ -7,6 +7,9 @@ import { fillField, pressButton } from '@/test/user-actions';
 
 import { NewMessageScreen } from '../new-message-screen';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+jest.mock('expo-router/react-navigation', () => jest.requireActual('@/test/router-mock'));
+
 function buildMembers(length: number, firstIndex = 0) {
   return Array.from({ length }, (_, offset) => {
     const index = firstIndex + offset;
