@@ -6,8 +6,11 @@ import { SmsSender, type SmsSendResult } from '../sms/sms-sender.js';
 import type { FinishedAttempt } from './result-recorder.service.js';
 import { type ClaimedDelivery, SendQueueRepository } from './send-queue.repository.js';
 
-/** Small batches commit sooner, which shortens the time for which a send slot is unused. */
-const BATCH_SIZE = 25;
+/**
+ * A larger batch leaves its send slots unused for longer. A smaller one limits throughput, because
+ * each claim waits for the commit of the previous one.
+ */
+const BATCH_SIZE = 50;
 
 const UNKNOWN_RESULT: SmsSendResult = { status: 'failed', error: 'outcome_unknown' };
 
