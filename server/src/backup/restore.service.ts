@@ -6,7 +6,7 @@ import { ApiError } from '../common/errors/api-error.js';
 import { Database } from '../database/database.js';
 import type { UserRow } from '../database/schema/users.js';
 import { runWithUserLock } from '../database/user-lock.js';
-import { getPhoneRegion } from '../rules/phone-number.js';
+import { getUserRegion } from '../people/people.js';
 import type { AccountRecords } from './account-records.js';
 import { AccountRecordsRepository } from './account-records.repository.js';
 import { limitBulkWork } from './bulk-work-limit.js';
@@ -95,7 +95,7 @@ export class RestoreService {
         formerOccurrences: await this.recordsRepository.findFormerOccurrences(user.id),
         currentTime: this.clock.getCurrentTime(),
         timeZone: user.timeZone,
-        region: user.phoneE164 === null ? undefined : getPhoneRegion(user.phoneE164),
+        region: getUserRegion(user),
         createId: randomUUID,
       });
       if (user.phoneE164 === null && plan.records.messages.length > 0) {

@@ -88,7 +88,7 @@ export function applyValueRange(
     (sum, letter) => sum * ALPHABET.length + ALPHABET.indexOf(letter) + 1,
     0,
   );
-  const cells: CellValue[][] = values ?? [];
+  const cells = (values ?? []) as CellValue[][];
   const rows = majorDimension === 'COLUMNS' ? cells.flat().map((cell) => [cell]) : cells;
   setValues(getTabByRange(tabs, title), Number(rowNumber) - 1, columnNumber - 1, rows);
 }
