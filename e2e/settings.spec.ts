@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { confirmSheet } from './support/message-actions';
 
 async function confirmAction(page: Page, rowName: string, confirmName: string) {
   await page.getByRole('button', { name: rowName }).click();
-  await page.getByRole('dialog').getByRole('button', { name: confirmName }).click();
+  await confirmSheet(page, confirmName);
 }
 
 test.beforeEach(async ({ page, openHome }) => {

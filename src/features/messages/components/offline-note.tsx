@@ -12,7 +12,7 @@ export function OfflineNote() {
     <View className="flex-row items-center justify-center gap-1.5">
       <Icon name="cloud-offline-outline" size={15} color="warning" />
       <Text variant="caption" color="warning" className="shrink">
-        Offline. This takes effect once you reconnect.
+        Offline. Applies once you reconnect.
       </Text>
     </View>
   );

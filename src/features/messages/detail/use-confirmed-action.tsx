@@ -33,7 +33,7 @@ export function useConfirmedAction() {
       {...request.confirmation}
       isOpen={isOpen}
       isLoading={isPending}
-      onConfirm={() => isOpen && runAction(request.action)}
+      onConfirm={() => runAction(request.action)}
       onClose={() => setIsOpen(false)}
     />
   );

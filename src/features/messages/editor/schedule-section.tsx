@@ -11,7 +11,8 @@ import { TaskRow } from './task-row';
 import { FieldNote, type FieldNoteProps } from '../components/field-note';
 import { ScheduleFields } from '../schedule/schedule-fields';
 import { formatShortDateTime } from '../schedule/schedule-text';
-import { suggestSendAt, type TimePresetId } from '../schedule/time-presets';
+import { suggestSendAt } from '../schedule/suggest-send-at';
+import type { TimePresetId } from '../schedule/time-presets';
 
 const PRESET_IDS: TimePresetId[] = ['inOneHour', 'tomorrowMorning', 'mondayMorning'];
 

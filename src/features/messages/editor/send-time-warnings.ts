@@ -2,7 +2,7 @@ import type { Profile } from '@/features/profile/use-profile';
 
 import type { MessageDraft } from './message-draft';
 import { getFirstRunAt } from '../schedule/schedule';
-import { isAfterDeadline, isNightTime } from '../schedule/time-presets';
+import { isAfterDeadline, isNightTime } from '../schedule/send-time-rules';
 
 export type SendTimeWarning = 'after_deadline' | 'night_time';
 

@@ -7,6 +7,7 @@ import type { FormErrors } from '@/lib/use-draft-form';
 
 import type { MessageDraft } from './message-draft';
 import { FieldErrorNote } from '../components/field-note';
+import { truncateText } from '../message-text';
 import { OptionalDateRow } from '../schedule/optional-date-row';
 
 type Task = Pick<MessageDraft, 'taskTitle' | 'deadline'>;
@@ -25,7 +26,10 @@ export function TaskRow(props: TaskRowProps) {
   const { formatLocalDate } = useDateFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  const summary = [task.taskTitle, task.deadline && `Due ${formatLocalDate(task.deadline)}`]
+  const summary = [
+    task.taskTitle && truncateText(task.taskTitle),
+    task.deadline && `Due ${formatLocalDate(task.deadline)}`,
+  ]
     .filter(Boolean)
     .join(' · ');
   const emptyValue = summary ? undefined : 'None';

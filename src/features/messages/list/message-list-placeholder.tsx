@@ -57,7 +57,6 @@ export function MessageListPlaceholder({
     <EmptyState
       {...EMPTY_STATES[filter]}
       action={{ label: 'New message', icon: 'add', onPress: onCreate }}
-      className="pt-24"
     />
   );
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FIELD_ERROR_MESSAGES } from '@/lib/api/error-messages';
 import type { Repeat } from '@/lib/api/types';
 import { getLocalDate, toLocalTime } from '@/lib/dates';
 import { MIN_SCHEDULE_LEAD_MS } from '@rules/limits';
@@ -38,7 +39,7 @@ export function createScheduleSchema({ timeZone, isSendAtExempt }: ScheduleSchem
         context.addIssue({ code: 'custom', path: ['sendAt'], message: sendAtError });
       }
       if (isEndBeforeFirstRun(schedule, timeZone)) {
-        const message = 'This ends before the first text. Pick a later end date.';
+        const message = FIELD_ERROR_MESSAGES.repeat_until_before_send_at;
         context.addIssue({ code: 'custom', path: ['repeatUntil'], message });
       }
     });
@@ -56,9 +57,9 @@ export function getFirstRunAt({ sendAt, repeat }: Schedule, timeZone: string): s
 export function getSendAtError(sendAt: string, currentTime: Date): string | undefined {
   const leadMs = Date.parse(sendAt) - currentTime.getTime();
   if (leadMs <= 0) {
-    return 'This time has passed. Pick a new one.';
+    return FIELD_ERROR_MESSAGES.send_at_passed;
   }
-  return leadMs < MIN_SCHEDULE_LEAD_MS ? 'Pick a time at least 2 minutes from now.' : undefined;
+  return leadMs < MIN_SCHEDULE_LEAD_MS ? FIELD_ERROR_MESSAGES.send_at_too_soon : undefined;
 }
 
 function isEndBeforeFirstRun(schedule: Schedule, timeZone: string): boolean {

@@ -6,7 +6,7 @@ import { taskTitleSchema } from '../editor/message-schema';
 import { createScheduleSchema } from '../schedule/schedule';
 
 const titleSchema = taskTitleSchema
-  .min(1, 'Write what to remind you of.')
+  .min(1, 'Write your reminder.')
   .refine(
     (title) =>
       findMissingPlaceholderFields({ body: title, taskTitle: title, deadline: null }).length === 0,

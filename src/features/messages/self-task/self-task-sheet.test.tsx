@@ -30,7 +30,7 @@ it('schedules the title as a text to the user’s own number', async () => {
 });
 
 it.each([
-  ['', 'Write what to remind you of.'],
+  ['', 'Write your reminder.'],
   ['Pay by {deadline}', 'A quick reminder has no deadline, so remove {deadline}.'],
 ])('refuses the title "%s"', async (title, expectedError) => {
   await renderEditor(<SelfTaskSheet isOpen onClose={onClose} />);

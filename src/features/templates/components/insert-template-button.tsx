@@ -36,8 +36,6 @@ export function InsertTemplateButton({ onInsert }: { onInsert: (body: string) =>
               <Touchable
                 aria-label={`${template.title}, ${template.body}`}
                 className="py-3"
-                // A second tap while the sheet closes would insert the text twice.
-                disabled={!isOpen}
                 onPress={() => {
                   onInsert(template.body);
                   closeSheet();
