@@ -40,6 +40,19 @@ test.describe('with one template', () => {
     await expect(getMessageField(page)).toHaveValue(BODY);
   });
 
+  test('a double tap in the sheet inserts it once', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Messages' }).click();
+    await openNewMessage(page);
+    await page.getByRole('button', { name: 'Insert template' }).click();
+
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Timesheets/ })
+      .dblclick();
+
+    await expect(getMessageField(page)).toHaveValue(BODY);
+  });
+
   test('an edit appears in the list', async ({ page }) => {
     await page.getByRole('button', { name: /^Timesheets/ }).click();
 

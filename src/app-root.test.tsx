@@ -1,6 +1,7 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
+import type * as RouterTestingLibrary from 'expo-router/testing-library';
 
 import { createApiStub } from '@/test/api-stub';
 import { buildUser } from '@/test/factories';
@@ -32,7 +33,9 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { scheme: 'sendcue', extra: { apiUrl: 'https://api.invalid' } } },
 }));
 jest.mock('./route-context', () => ({
-  routeContext: jest.requireActual('expo-router/testing-library').getMockContext('src/app'),
+  routeContext: jest
+    .requireActual<typeof RouterTestingLibrary>('expo-router/testing-library')
+    .getMockContext('src/app'),
 }));
 
 // Loaded here, because transforming every screen can take longer than the test's timeout.
