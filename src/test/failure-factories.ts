@@ -19,6 +19,7 @@ export function buildFailureList(...overridesList: Partial<MessageFailure>[]): F
   const items = overridesList.map((overrides, index) => ({
     messageId: `message-${index}`,
     taskTitle: 'Timesheets',
+    deadline: null,
     body: 'Timesheets are due',
     occurrenceAt: buildDelivery().occurrenceAt,
     deliveryCount: 1,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
-import { instantInputSchema, instantSchema, uuidSchema } from '../common/schemas.js';
+import { dateSchema, instantInputSchema, instantSchema, uuidSchema } from '../common/schemas.js';
 import {
   deliveryErrorEnum,
   deliveryStateEnum,
@@ -64,6 +64,7 @@ const messageFailureSchema = z
   .object({
     messageId: uuidSchema,
     taskTitle: z.string().nullable(),
+    deadline: dateSchema.nullable(),
     body: z.string(),
     occurrenceAt: instantSchema.describe('The latest occurrence with an unacknowledged failure.'),
     deliveryCount: countSchema,

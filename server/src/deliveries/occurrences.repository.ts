@@ -15,6 +15,7 @@ import type { DeliveryCounts } from './message-state.js';
 type FailureRow = {
   messageId: string;
   taskTitle: string | null;
+  deadline: string | null;
   body: string;
   occurrenceAt: string;
   deliveryCount: number;
@@ -103,7 +104,8 @@ export class OccurrencesRepository {
         ORDER BY "occurrenceAt" DESC, message_id
         LIMIT ${limit}
       )
-      SELECT failure.*, recipient.*, messages.task_title AS "taskTitle", messages.body
+      SELECT failure.*, recipient.*,
+        messages.task_title AS "taskTitle", messages.deadline, messages.body
       FROM failure
       JOIN messages ON messages.user_id = ${userId} AND messages.id = failure."messageId"
       CROSS JOIN LATERAL (

@@ -63,6 +63,7 @@ export class OccurrencesService {
       items: rows.map((row) => ({
         messageId: row.messageId,
         taskTitle: row.taskTitle,
+        deadline: row.deadline,
         body: row.body,
         occurrenceAt: new Date(row.occurrenceAt).toISOString(),
         deliveryCount: row.deliveryCount,

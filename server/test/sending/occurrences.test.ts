@@ -84,7 +84,10 @@ describe('GET /messages/:id/occurrences', () => {
 
 describe('GET /failures', () => {
   it('names the message and its first failed recipient', async () => {
-    const { message, getFailures } = await createFailedMessage({ recipients: [NOOR, LENA] });
+    const { message, getFailures } = await createFailedMessage({
+      recipients: [NOOR, LENA],
+      deadline: '2027-01-18',
+    });
 
     expect(await getFailures()).toEqual({
       deliveryCount: 1,
@@ -94,6 +97,7 @@ describe('GET /failures', () => {
         {
           messageId: message.id,
           taskTitle: null,
+          deadline: '2027-01-18',
           body: message.body,
           occurrenceAt: SEND_AT,
           deliveryCount: 1,
