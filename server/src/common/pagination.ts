@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createParsingTransform } from './schemas.js';
+import { createParsedSchema } from './schemas.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
@@ -21,15 +21,11 @@ function decodeCursor(cursor: string): unknown {
 /** The `cursor` and `limit` query parameters. `cursor` is parsed to the output of `keySchema`. */
 export function createPageQuerySchema<Key>(keySchema: z.ZodType<Key>) {
   return z.object({
-    cursor: z
-      .string()
-      .transform(
-        createParsingTransform(
-          (cursor) => keySchema.parse(decodeCursor(cursor)),
-          'must be the nextCursor of a previous page',
-        ),
-      )
-      .optional(),
+    cursor: createParsedSchema(
+      z.string(),
+      (cursor) => keySchema.parse(decodeCursor(cursor)),
+      'must be the nextCursor of a previous page',
+    ).optional(),
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   });
 }

@@ -15,19 +15,21 @@ function hasSupportedYear(isoText: string): boolean {
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
-/** Adapts a parser that throws, so that its failure becomes an issue with `message`. */
-export function createParsingTransform<Output>(
+/** Extends `inputSchema` with a parser that throws, and reports its failure as `errorMessage`. */
+export function createParsedSchema<Output>(
+  inputSchema: z.ZodString,
   parseText: (text: string) => Output,
-  message: string,
+  errorMessage: string,
 ) {
-  return (text: string, context: z.RefinementCtx): Output => {
+  const canParse = (text: string) => {
     try {
-      return parseText(text);
+      parseText(text);
+      return true;
     } catch {
-      context.addIssue({ code: 'custom', message, continue: false });
-      return z.NEVER;
+      return false;
     }
   };
+  return inputSchema.refine(canParse, { error: errorMessage, abort: true }).transform(parseText);
 }
 
 /** The base of all input text. PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate. */
@@ -46,14 +48,8 @@ export const dateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, y
 export const instantSchema = z.iso.datetime();
 
 /** An instant in a request: ISO 8601 with `Z` or an offset, parsed to a `Date`. */
-export const instantInputSchema = z
-  .string()
-  .max(MAX_INSTANT_LENGTH)
-  .meta({ format: 'date-time' })
-  .transform(
-    createParsingTransform(
-      (isoText) => new Date(Temporal.Instant.from(isoText).epochMilliseconds),
-      'must be an ISO 8601 date and time with Z or an offset, such as 2027-01-31T09:00-05:00',
-    ),
-  )
-  .refine((instant) => hasSupportedYear(instant.toISOString()), yearRangeIssue);
+export const instantInputSchema = createParsedSchema(
+  z.string().max(MAX_INSTANT_LENGTH, { abort: true }).meta({ format: 'date-time' }),
+  (isoText) => new Date(Temporal.Instant.from(isoText).epochMilliseconds),
+  'must be an ISO 8601 date and time with Z or an offset, such as 2027-01-31T09:00-05:00',
+).refine((instant) => hasSupportedYear(instant.toISOString()), yearRangeIssue);

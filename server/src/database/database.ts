@@ -6,9 +6,9 @@ import { Pool } from 'pg';
 import { Config } from '../config/config.js';
 import { CONNECTION_TIMEOUT_MS } from './run-with-connection.js';
 
-/** Bounds how long a connection that went silent can block the scheduler. */
+/** Bounds how long an unresponsive connection can block the scheduler. */
 const QUERY_TIMEOUT_MS = 120_000;
-/** Bounds how long a host that vanished during a transaction keeps its row locks. */
+/** Bounds how long a host that became unreachable during a transaction keeps its row locks. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];

@@ -82,13 +82,13 @@ export const failureListSchema = z
   })
   .meta({ id: 'FailureList' });
 
-export type Delivery = z.infer<typeof deliverySchema>;
-export type OccurrenceSummary = z.infer<typeof occurrenceSummarySchema>;
-export type OccurrencePage = z.infer<typeof occurrencePageSchema>;
+export type DeliveryDto = z.infer<typeof deliverySchema>;
+export type OccurrenceSummaryDto = z.infer<typeof occurrenceSummarySchema>;
+export type OccurrencePageDto = z.infer<typeof occurrencePageSchema>;
 export type OccurrencePageQuery = z.infer<typeof occurrencePageQuerySchema>;
-export type FailureList = z.infer<typeof failureListSchema>;
+export type FailureListDto = z.infer<typeof failureListSchema>;
 
-export function mapDelivery(row: DeliveryRow): Delivery {
+export function mapDelivery(row: DeliveryRow): DeliveryDto {
   const isWaiting = row.state === 'queued' && row.leaseExpiresAt === null;
   return {
     id: row.id,
@@ -109,7 +109,7 @@ export function mapDelivery(row: DeliveryRow): Delivery {
 export function mapOccurrenceSummary(
   occurrenceAt: Date,
   counts: DeliveryCounts,
-): OccurrenceSummary {
+): OccurrenceSummaryDto {
   return {
     occurrenceAt: occurrenceAt.toISOString(),
     outcome: computeOccurrenceOutcome(counts),

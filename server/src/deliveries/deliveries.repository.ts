@@ -70,7 +70,7 @@ export class DeliveriesRepository {
   }
 
   /** A leased delivery is being sent, so it keeps its state until its result is recorded. */
-  async cancelQueued(transaction: Transaction, key: MessageKey): Promise<void> {
+  async cancelQueuedDeliveries(transaction: Transaction, key: MessageKey): Promise<void> {
     await transaction
       .update(deliveries)
       .set({ state: 'failed', error: 'cancelled' })
@@ -84,7 +84,11 @@ export class DeliveriesRepository {
   }
 
   /** Queues the latest occurrence's failed deliveries from `startAt` on and returns their count. */
-  async requeueFailed(transaction: Transaction, key: MessageKey, startAt: Date): Promise<number> {
+  async requeueFailedDeliveries(
+    transaction: Transaction,
+    key: MessageKey,
+    startAt: Date,
+  ): Promise<number> {
     const { rowCount } = await transaction.execute(sql`
       WITH failed AS (
         SELECT deliveries.id,

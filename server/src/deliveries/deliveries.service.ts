@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { Database, type Executor, type Transaction } from '../database/database.js';
-import { mapOccurrenceSummary, type OccurrenceSummary } from './deliveries.dto.js';
+import { mapOccurrenceSummary, type OccurrenceSummaryDto } from './deliveries.dto.js';
 import { DeliveriesRepository } from './deliveries.repository.js';
 import type { MessageKey } from './message-key.js';
 import { computeMessageState, computeOccurrenceOutcome } from './message-state.js';
@@ -24,7 +24,7 @@ export class DeliveriesService {
     userId: string,
     messages: { id: string; latestOccurrenceAt: Date | null }[],
     executor: Executor = this.database,
-  ): Promise<Map<string, OccurrenceSummary>> {
+  ): Promise<Map<string, OccurrenceSummaryDto>> {
     const occurrences = messages.flatMap(({ id, latestOccurrenceAt }) =>
       latestOccurrenceAt ? [{ messageId: id, occurrenceAt: latestOccurrenceAt }] : [],
     );
@@ -37,14 +37,18 @@ export class DeliveriesService {
   }
 
   async cancelQueuedDeliveries(transaction: Transaction, key: MessageKey): Promise<void> {
-    await this.repository.cancelQueued(transaction, key);
+    await this.repository.cancelQueuedDeliveries(transaction, key);
     await this.repository.refreshNextDueAt(transaction, [key.userId]);
   }
 
   /** Queues the latest occurrence's failed deliveries again and returns their count. */
   async requeueFailedDeliveries(transaction: Transaction, key: MessageKey): Promise<number> {
     const currentTime = this.clock.getCurrentTime();
-    const requeuedCount = await this.repository.requeueFailed(transaction, key, currentTime);
+    const requeuedCount = await this.repository.requeueFailedDeliveries(
+      transaction,
+      key,
+      currentTime,
+    );
     if (requeuedCount > 0) await this.refreshDerivedState(transaction, [key]);
     return requeuedCount;
   }

@@ -1,12 +1,12 @@
 import { Controller, Get, HttpCode, HttpStatus, Param, Post, Query } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/auth.decorators.js';
 import { uuidSchema } from '../common/schemas.js';
 import type { UserRow } from '../database/schema/users.js';
 import {
-  type FailureList,
+  type FailureListDto,
   failureListSchema,
-  type OccurrencePage,
+  type OccurrencePageDto,
   type OccurrencePageQuery,
   occurrencePageQuerySchema,
   occurrencePageSchema,
@@ -15,7 +15,7 @@ import { OccurrencesService } from './occurrences.service.js';
 
 @Controller()
 export class OccurrencesController {
-  constructor(private readonly service: OccurrencesService) {}
+  constructor(private readonly occurrencesService: OccurrencesService) {}
 
   @Get('messages/:id/occurrences')
   @ApiOkResponse({ standardSchema: occurrencePageSchema })
@@ -23,22 +23,23 @@ export class OccurrencesController {
     @CurrentUser() user: UserRow,
     @Param('id', { schema: uuidSchema }) messageId: string,
     @Query({ schema: occurrencePageQuerySchema }) query: OccurrencePageQuery,
-  ): Promise<OccurrencePage> {
-    return this.service.listOccurrences({ userId: user.id, messageId }, query);
+  ): Promise<OccurrencePageDto> {
+    return this.occurrencesService.listOccurrences({ userId: user.id, messageId }, query);
   }
 
   @Get('failures')
   @ApiOkResponse({ standardSchema: failureListSchema })
-  listFailures(@CurrentUser() user: UserRow): Promise<FailureList> {
-    return this.service.listFailures(user.id);
+  listFailures(@CurrentUser() user: UserRow): Promise<FailureListDto> {
+    return this.occurrencesService.listFailures(user.id);
   }
 
   @Post('messages/:id/acknowledge-failures')
   @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiNoContentResponse()
   acknowledgeFailures(
     @CurrentUser() user: UserRow,
     @Param('id', { schema: uuidSchema }) messageId: string,
   ): Promise<void> {
-    return this.service.acknowledgeFailures({ userId: user.id, messageId });
+    return this.occurrencesService.acknowledgeFailures({ userId: user.id, messageId });
   }
 }

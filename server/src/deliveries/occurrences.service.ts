@@ -5,10 +5,10 @@ import { buildPage } from '../common/pagination.js';
 import { Database, type Executor } from '../database/database.js';
 import { runWithUserLock } from '../database/user-lock.js';
 import {
-  type FailureList,
+  type FailureListDto,
   mapDelivery,
   mapOccurrenceSummary,
-  type OccurrencePage,
+  type OccurrencePageDto,
   type OccurrencePageQuery,
 } from './deliveries.dto.js';
 import type { MessageKey } from './message-key.js';
@@ -28,7 +28,7 @@ export class OccurrencesService {
   ) {}
 
   /** Reads from one snapshot, so that the counts match the deliveries during sending. */
-  listOccurrences(key: MessageKey, query: OccurrencePageQuery): Promise<OccurrencePage> {
+  listOccurrences(key: MessageKey, query: OccurrencePageQuery): Promise<OccurrencePageDto> {
     return this.database.transaction(
       async (transaction) => {
         await this.assertMessageExists(transaction, key);
@@ -54,7 +54,7 @@ export class OccurrencesService {
     );
   }
 
-  async listFailures(userId: string): Promise<FailureList> {
+  async listFailures(userId: string): Promise<FailureListDto> {
     const rows = await this.repository.findUnacknowledgedFailures(userId, MAX_FAILURE_ITEM_COUNT);
     return {
       deliveryCount: rows[0]?.totalDeliveryCount ?? 0,

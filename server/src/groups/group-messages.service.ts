@@ -13,7 +13,7 @@ import type {
 } from './group-messages.dto.js';
 import { GroupsRepository } from './groups.repository.js';
 
-/** Carries a group edit over to the scheduled messages that were addressed to the group. */
+/** Applies a group edit to the scheduled messages that were addressed to the group. */
 @Injectable()
 export class GroupMessagesService {
   constructor(
@@ -27,7 +27,7 @@ export class GroupMessagesService {
   async getGroupUsage(userId: string, groupId: string): Promise<GroupUsageDto> {
     const group = await this.groupsRepository.getGroup(this.database, userId, groupId);
     return {
-      messageCount: await this.messageReadRepository.countScheduledFromGroup(userId, group.id),
+      messageCount: await this.messageReadRepository.countScheduledGroupMessages(userId, group.id),
     };
   }
 
@@ -39,7 +39,7 @@ export class GroupMessagesService {
     return runWithUserLock(this.database, userId, async (transaction, user) => {
       const group = await this.groupsRepository.getGroup(transaction, userId, groupId);
       const change = { ...request, groupId, added: normalizePeople(request.added, 'added', user) };
-      const messages = await this.messageReadRepository.listScheduledFromGroup(
+      const messages = await this.messageReadRepository.listScheduledGroupMessages(
         transaction,
         userId,
         group.id,

@@ -86,7 +86,7 @@ function buildEditedSchedule(
     );
   }
 
-  // A client that submits the whole message repeats the stored sendAt, which must not bring back a
+  // A client that submits the whole message repeats the stored sendAt, which must not restore a
   // skipped first occurrence.
   const isWholeMessage = request.body !== undefined && request.recipients !== undefined;
   const isSendAtUnchanged = isWholeMessage && isSameInstant(sendAt ?? null, stored.sendAt);

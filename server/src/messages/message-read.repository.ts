@@ -107,7 +107,7 @@ export class MessageReadRepository {
       );
   }
 
-  listScheduledFromGroup(
+  listScheduledGroupMessages(
     executor: Executor,
     userId: string,
     groupId: string,
@@ -119,7 +119,7 @@ export class MessageReadRepository {
       .orderBy(messages.nextRunAt, messages.id);
   }
 
-  countScheduledFromGroup(userId: string, groupId: string): Promise<number> {
+  countScheduledGroupMessages(userId: string, groupId: string): Promise<number> {
     return this.database.$count(messages, this.buildGroupFilter(userId, groupId));
   }
 

@@ -1,4 +1,4 @@
-import type { OccurrenceSummary } from '../deliveries/deliveries.dto.js';
+import type { OccurrenceSummaryDto } from '../deliveries/deliveries.dto.js';
 import type { MessageDetailRow, MessageSummaryRow } from './message-read.repository.js';
 import type { MessageDto, MessageSummaryDto } from './messages.dto.js';
 import { listNextOccurrences } from './schedule.js';
@@ -7,7 +7,7 @@ const NEXT_OCCURRENCE_COUNT = 3;
 
 export function mapMessageSummary(
   message: MessageSummaryRow,
-  latestOccurrence: OccurrenceSummary | undefined,
+  latestOccurrence: OccurrenceSummaryDto | undefined,
 ): MessageSummaryDto {
   return {
     id: message.id,
@@ -29,7 +29,7 @@ export function mapMessageSummary(
 
 export function mapMessage(
   message: MessageDetailRow,
-  latestOccurrence: OccurrenceSummary | undefined,
+  latestOccurrence: OccurrenceSummaryDto | undefined,
   timeZone: string,
 ): MessageDto {
   const nextOccurrences = listNextOccurrences(

@@ -85,7 +85,7 @@ describe('a write during a scheduler step', () => {
 
     await app.database.transaction(async (transaction) => {
       const key = { userId: user.id, messageId: message.id };
-      await app.get(DeliveriesRepository).cancelQueued(transaction, key);
+      await app.get(DeliveriesRepository).cancelQueuedDeliveries(transaction, key);
       await runTicksUntil(app, () => hasBlockedStatement(app));
     });
     await app.get(SchedulerService).waitUntilIdle();

@@ -4,7 +4,7 @@ import type {
   DeliveryState,
   ReceiptStatus,
 } from '../../src/database/schema/deliveries.js';
-import type { Delivery } from '../../src/deliveries/deliveries.dto.js';
+import type { DeliveryDto } from '../../src/deliveries/deliveries.dto.js';
 import { ReceiptsService } from '../../src/sms/receipts.service.js';
 import { LENA } from '../factories/people.js';
 import { runScheduler, runSchedulerFor } from '../support/run-scheduler.js';
@@ -127,7 +127,7 @@ describe('receipts', () => {
     },
   );
 
-  it.each<[ReceiptStatus, Partial<Delivery>]>([
+  it.each<[ReceiptStatus, Partial<DeliveryDto>]>([
     ['delivered', { state: 'delivered', error: null, sentAt: SEND_AT }],
     ['undelivered', { state: 'failed', error: 'undelivered' }],
   ])('correct an unknown outcome to %s, without a retry', async (status, expectedDelivery) => {

@@ -42,7 +42,7 @@ describe('a failed attempt', () => {
     ]);
   });
 
-  it('does not hold up the other recipients', async () => {
+  it('does not block the other recipients', async () => {
     const { app } = await createFailingMessage({ recipients: [LENA, NOOR] });
 
     await runSchedulerFor(app, SEND_DELAY_MS);

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { onTestFinished } from 'vitest';
 import type { Config } from '../../src/config/config.js';
 import { deliveries, type ReceiptStatus } from '../../src/database/schema/deliveries.js';
-import type { FailureList, OccurrencePage } from '../../src/deliveries/deliveries.dto.js';
+import type { FailureListDto, OccurrencePageDto } from '../../src/deliveries/deliveries.dto.js';
 import { SchedulerService } from '../../src/scheduler/scheduler.service.js';
 import { ReceiptsService } from '../../src/sms/receipts.service.js';
 import { TOMAS } from '../factories/people.js';
@@ -29,7 +29,7 @@ export async function createDueMessage(overrides?: Parameters<typeof buildMessag
   app.clock.setCurrentTime(SEND_AT);
 
   async function listOccurrences() {
-    return ((await api.get(`${path}/occurrences`).expect(200)).body as OccurrencePage).items;
+    return ((await api.get(`${path}/occurrences`).expect(200)).body as OccurrencePageDto).items;
   }
 
   return {
@@ -40,7 +40,7 @@ export async function createDueMessage(overrides?: Parameters<typeof buildMessag
     getState: async () => (await account.getMessage(message.id)).state,
     /** Returns the deliveries of the latest occurrence. */
     listDeliveries: async () => (await listOccurrences())[0]?.deliveries,
-    getFailures: async () => (await api.get('/failures').expect(200)).body as FailureList,
+    getFailures: async () => (await api.get('/failures').expect(200)).body as FailureListDto,
   };
 }
 
