@@ -3,6 +3,7 @@ import { ApiBody, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/auth.decorators.js';
 import { BodyLimit } from '../common/body-limit.js';
 import type { UserRow } from '../database/schema/users.js';
+import { MAX_CONTACTS_BACKUP_MB } from '../rules/limits.js';
 import {
   type BackupRequest,
   backupRequestSchema,
@@ -16,7 +17,7 @@ import {
 import { BackupService } from './backup.service.js';
 import { BackupRunsService } from './runs/backup-runs.service.js';
 
-const CONTACTS_BODY_LIMIT_BYTES = 5 * 1024 * 1024;
+const CONTACTS_BODY_LIMIT_BYTES = MAX_CONTACTS_BACKUP_MB * 1024 * 1024;
 
 @Controller()
 export class BackupController {

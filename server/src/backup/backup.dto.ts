@@ -5,9 +5,8 @@ import {
   backupRunKindEnum,
   backupRunStatusEnum,
 } from '../database/schema/backup-runs.js';
+import { MAX_BACKUP_CONTACT_COUNT } from '../rules/limits.js';
 import type { BackupRunRecord } from './runs/backup-runs.repository.js';
-
-const MAX_CONTACT_COUNT = 20_000;
 
 export const backupRequestSchema = z
   .object({
@@ -25,7 +24,7 @@ const deviceContactSchema = z.object({
 export const contactsBackupRequestSchema = z
   .object({
     // An empty list, as on a new phone, would erase the previous copy of the address book.
-    contacts: z.array(deviceContactSchema).min(1).max(MAX_CONTACT_COUNT),
+    contacts: z.array(deviceContactSchema).min(1).max(MAX_BACKUP_CONTACT_COUNT),
   })
   .meta({ id: 'ContactsBackupRequest' });
 

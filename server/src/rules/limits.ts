@@ -7,6 +7,9 @@ export const MAX_RECIPIENT_COUNT = 200;
 export const MAX_RECENT_COUNT = 20;
 export const MAX_SEARCH_LENGTH = 200;
 
+export const MAX_BACKUP_CONTACT_COUNT = 20_000;
+export const MAX_CONTACTS_BACKUP_MB = 5;
+
 /** Minimum interval between saving a message and its `sendAt`. */
 export const MIN_SCHEDULE_LEAD_MS = 120_000;
 
