@@ -8,6 +8,8 @@ import {
   getMessageRow,
   openMessage,
 } from './support/message-actions';
+import { setOffline } from './support/offline-actions';
+import { API_URL } from './support/urls';
 
 const DANIEL = { name: 'Daniel Kim', phoneE164: '+14155550141' };
 const TOMAS = { name: 'Tomás Rivera', phoneE164: '+14155550142' };
@@ -154,4 +156,30 @@ test('search finds a message by its recipient, ignoring accents', async ({
 
   await expect(getMessageRow(page, DANIEL.name)).toBeHidden();
   await expect(getMessageRow(page, TOMAS.name)).toBeVisible();
+});
+
+test('a group message that only the list has cached can be cancelled offline', async ({
+  page,
+  account,
+  clock,
+  openHome,
+}) => {
+  const { id } = await createMessage(account, addDays(clock.startTime, 1), {
+    recipients: [DANIEL, TOMAS],
+  });
+  const messagePath = `/messages/${String(id)}`;
+  await page.route(API_URL + messagePath, (route) =>
+    route.fulfill({ status: 429, json: { statusCode: 429, code: 'rate_limited', message: '' } }),
+  );
+  await openHome();
+  await expect(getMessageRow(page, DANIEL.name)).toBeVisible();
+  await setOffline(page, true);
+
+  await openMessage(page, DANIEL.name);
+  await expect(page.getByText('And 1 more')).toBeVisible();
+  await page.getByRole('button', { name: 'Cancel message' }).click();
+  await confirmSheet(page, 'Cancel message');
+  await setOffline(page, false);
+
+  await expect.poll(() => account.get(messagePath)).toMatchObject({ state: 'cancelled' });
 });

@@ -51,6 +51,15 @@ it('updates the opened template', async () => {
   ]);
 });
 
+it('does not send a title that was not changed', async () => {
+  const api = await renderEdit(buildTemplate());
+  await fillField('Message', 'New text');
+
+  await pressButton('Save template');
+
+  expect(api.getRequests('PATCH /templates/:id')[0]?.body).not.toHaveProperty('title');
+});
+
 it('deletes nothing when the confirmation is declined', async () => {
   const api = await renderEdit(buildTemplate());
   await pressButton('Delete template');

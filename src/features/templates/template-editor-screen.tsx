@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -16,7 +16,7 @@ import { DeleteRecordButton } from '@/features/sync/delete-record-button';
 import { SyncStatus } from '@/features/sync/sync-status';
 import type { Local } from '@/features/sync/types';
 import type { Template } from '@/lib/api/types';
-import { useDraftForm } from '@/lib/use-draft-form';
+import { getChangedFields, useDraftForm } from '@/lib/use-draft-form';
 import { useFirstDefined } from '@/lib/use-first-defined';
 import { useScrollToError } from '@/lib/use-scroll-to-error';
 
@@ -44,12 +44,15 @@ export function EditTemplateScreen() {
 function TemplateForm({ template }: { template?: Local<Template> }) {
   const createMutation = useCreateTemplate();
   const updateMutation = useUpdateTemplate();
+  const [initialValues] = useState({ title: template?.title ?? '', body: template?.body ?? '' });
   const { values, errors, failure, isDirty, isSaving, updateValues, submitForm } = useDraftForm({
-    initialValues: { title: template?.title ?? '', body: template?.body ?? '' },
+    initialValues,
     schema: templateSchema,
     onSave: async (input) => {
       if (template) {
-        await updateMutation.mutateAsync({ id: template.id, ...input });
+        // An omitted field keeps another device's edit. A queued value must be replaced.
+        const changes = template.pendingChange ? input : getChangedFields(input, initialValues);
+        await updateMutation.mutateAsync({ id: template.id, ...changes });
       } else {
         await createMutation.mutateAsync(input);
       }

@@ -5,7 +5,7 @@ import { USER_QUERY_KEY } from '@/features/profile/api';
 import { useIsOnline, usePendingMutations } from '@/features/sync/hooks';
 import { applyPendingMutations } from '@/features/sync/queue/apply-pending-mutations';
 import { useLocalRecord } from '@/features/sync/queue/use-local-record';
-import type { Local } from '@/features/sync/types';
+import type { CachedMessage, Local } from '@/features/sync/types';
 import { useApiClient } from '@/lib/api/client';
 import { getErrorCode } from '@/lib/api/errors';
 import {
@@ -80,6 +80,20 @@ export function useMessages(options: ListParams): PagedQueryState<Local<MessageS
 
 /** Without an `id` there is nothing to load, as in the editor of a new message. */
 export function useMessage(id = ''): QueryState<Local<Message>> {
+  const { query, localMessage } = useMessageQuery(id);
+  const message = useMemo(() => localMessage && toFullMessage(localMessage), [localMessage]);
+
+  const state = toQueryState(query, message);
+  return id === '' ? { ...state, isLoading: false } : state;
+}
+
+/** Returns the message's list row until its detail has loaded, so that it also opens offline. */
+export function useCachedMessage(id: string): QueryState<Local<CachedMessage>> {
+  const { query, localMessage } = useMessageQuery(id);
+  return toQueryState(query, localMessage);
+}
+
+function useMessageQuery(id: string) {
   const queryClient = useQueryClient();
   const isRestoring = useIsRestoring();
   const isOnServer = useIsOnServer(id);
@@ -88,11 +102,7 @@ export function useMessage(id = ''): QueryState<Local<Message>> {
   const isDeleted = getErrorCode(query.error) === 'not_found';
   const isCached = isOnServer && !isDeleted && !isRestoring;
   const cachedMessage = isCached ? (query.data ?? findCachedMessage(queryClient, id)) : undefined;
-  const localMessage = useLocalRecord(messageResource, id, cachedMessage);
-  const message = useMemo(() => localMessage && toFullMessage(localMessage), [localMessage]);
-
-  const state = toQueryState(query, message);
-  return id === '' ? { ...state, isLoading: false } : state;
+  return { query, localMessage: useLocalRecord(messageResource, id, cachedMessage) };
 }
 
 export function useOccurrences(id: string): PagedQueryState<Occurrence> {
