@@ -26,3 +26,24 @@ test('keeps a draft when the system theme changes', async ({ page, openHome }) =
   await expect(bodyField).toHaveCSS('color', 'rgb(242, 242, 247)');
   await expect(bodyField).toHaveValue('Bring your scanner');
 });
+
+test('keeps a double tap from pressing the next screen’s button', async ({
+  page,
+  account,
+  openHome,
+}) => {
+  await openHome();
+  await page.goto('/groups/new');
+  const nameField = page.getByRole('textbox', { name: 'Group name' });
+  await nameField.fill('Drivers');
+  await page.getByRole('button', { name: 'Add from contacts' }).click();
+  await page.getByRole('checkbox').first().click();
+
+  await page.getByRole('button', { name: 'Add 1 person' }).dblclick({ delay: 60 });
+  await nameField.fill('Night drivers');
+  await page.getByRole('button', { name: 'Create group' }).click();
+
+  await expect
+    .poll(() => account.get('/groups'))
+    .toMatchObject({ items: [{ name: 'Night drivers' }] });
+});
