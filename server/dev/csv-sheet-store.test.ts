@@ -62,6 +62,14 @@ describe('CsvSheetStore', () => {
     ]);
   });
 
+  it('reads a semicolon file that ends with blank lines', async () => {
+    const { writeGroupsFile, readGroupRows } = await createSpreadsheet();
+
+    await writeGroupsFile('id;name\r\n1;Bar\r\n\r\n');
+
+    expect((await readGroupRows())?.[1]).toEqual(['1', 'Bar']);
+  });
+
   it('sets a cell without moving the rows around it', async () => {
     const { client, id, writeGroupsFile, readGroupRows } = await createSpreadsheet();
     await writeGroupsFile('id,name\n\n,Bar \n');

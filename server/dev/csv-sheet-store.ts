@@ -87,8 +87,9 @@ async function readTab(directory: string, title: string): Promise<SheetTab> {
   if (!isUtf8(content)) {
     throw new ApiError('validation_failed', `${fileName} must be saved as UTF-8`);
   }
-  // Papa Parse expects one kind of line ending, and reads a final one as an empty row.
-  const { data, errors } = Papa.parse<string[]>(content.toString().replace(/\r(?=\n)|\n$/g, ''));
+  // Papa Parse expects one kind of line ending, and final ones skew its choice of delimiter.
+  const text = content.toString().replaceAll('\r\n', '\n').replace(/\n+$/, '');
+  const { data, errors } = Papa.parse<string[]>(text);
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     const rowNumber = (quoteError.row ?? 0) + 1;
