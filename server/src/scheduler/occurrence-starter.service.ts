@@ -1,11 +1,12 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { Database, type Transaction } from '../database/database.js';
+import type { Transaction } from '../database/database.js';
 import { DeliveriesRepository } from '../deliveries/deliveries.repository.js';
 import { DeliveriesService } from '../deliveries/deliveries.service.js';
 import { type MessageKey, serializeMessageKey } from '../deliveries/message-key.js';
 import { DueMessagesRepository } from './due-messages.repository.js';
-import { buildOccurrencePlan, type DueMessage } from './occurrence-plan.js';
+import { buildOccurrencePlan, type DueMessage, type OccurrencePlan } from './occurrence-plan.js';
+import { SchedulerDatabase } from './scheduler-database.js';
 
 const BATCH_SIZE = 100;
 const DEFERRAL_MS = 10_000;
@@ -17,7 +18,7 @@ export class OccurrenceStarterService {
   private deferredMessages: (MessageKey & { retryAt: Date })[] = [];
 
   constructor(
-    private readonly database: Database,
+    private readonly database: SchedulerDatabase,
     private readonly repository: DueMessagesRepository,
     private readonly deliveriesRepository: DeliveriesRepository,
     private readonly deliveriesService: DeliveriesService,
@@ -32,30 +33,40 @@ export class OccurrenceStarterService {
   }
 
   /**
-   * Starts one occurrence of each message of a batch, and returns whether the batch was full. A
+   * Starts one occurrence of each message of a batch, and returns whether more may be due. A
    * batch that fails is repeated one message at a time, so only the one that throws is deferred.
    */
   async startDueOccurrences(limit = BATCH_SIZE): Promise<boolean> {
     let dueMessages: DueMessage[] = [];
     try {
-      await this.database.transaction(async (transaction) => {
+      return await this.database.transaction(async (transaction) => {
+        const currentTime = this.clock.getCurrentTime();
         dueMessages = await this.repository.lockDueMessages(transaction, {
-          currentTime: this.clock.getCurrentTime(),
+          currentTime,
           excludedKeys: this.getDeferredMessages(),
           limit,
         });
-        if (dueMessages.length > 0) await this.startOccurrences(transaction, dueMessages);
+        if (dueMessages.length === 0) return false;
+
+        const plans = await this.startOccurrences(transaction, dueMessages);
+        const hasOverdueRepeat = plans.some(
+          ({ nextRunAt }) => nextRunAt && nextRunAt <= currentTime,
+        );
+        return dueMessages.length === limit || hasOverdueRepeat;
       });
     } catch (error) {
       const [firstMessage] = dueMessages;
       if (!firstMessage) throw error;
       if (limit === 1) this.deferMessage(firstMessage, error);
-      else await this.startIndividually(dueMessages.length, error);
+      else await this.startOccurrencesIndividually(dueMessages.length, error);
+      return dueMessages.length === limit;
     }
-    return dueMessages.length === limit;
   }
 
-  private async startOccurrences(transaction: Transaction, messages: DueMessage[]): Promise<void> {
+  private async startOccurrences(
+    transaction: Transaction,
+    messages: DueMessage[],
+  ): Promise<OccurrencePlan[]> {
     const recipientsByKey = await this.repository.findRecipients(transaction, messages);
     const plans = messages.map((message) =>
       buildOccurrencePlan(message, recipientsByKey.get(serializeMessageKey(message)) ?? []),
@@ -72,9 +83,10 @@ export class OccurrenceStarterService {
     if (insertedCount < deliveries.length) {
       await this.deliveriesService.refreshMessageStates(transaction, plans);
     }
+    return plans;
   }
 
-  private async startIndividually(messageCount: number, error: unknown): Promise<void> {
+  private async startOccurrencesIndividually(messageCount: number, error: unknown): Promise<void> {
     this.logger.warn('Batch failed; starting its messages individually', error, { messageCount });
     for (let index = 0; index < messageCount; index += 1) await this.startDueOccurrences(1);
   }

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
-import { Database, type Transaction } from '../database/database.js';
+import type { Transaction } from '../database/database.js';
 import { DeliveriesRepository } from '../deliveries/deliveries.repository.js';
 import { DeliveriesService } from '../deliveries/deliveries.service.js';
 import {
@@ -8,10 +7,9 @@ import {
   type AttemptResult,
   isPossiblySent,
 } from '../deliveries/delivery-transitions.js';
+import { SchedulerDatabase } from './scheduler-database.js';
 import type { ClaimedDelivery } from './send-queue.repository.js';
 import { SendResultsRepository } from './send-results.repository.js';
-
-const STALE_BATCH_SIZE = 500;
 
 export interface FinishedAttempt {
   delivery: ClaimedDelivery;
@@ -19,17 +17,16 @@ export interface FinishedAttempt {
   finishedAt: Date;
 }
 
-/** Writes the outcomes of deliveries in batches. */
+/** Records the results of attempts in batches. */
 @Injectable()
 export class ResultRecorderService {
   private readonly pendingAttempts = new Set<FinishedAttempt>();
 
   constructor(
-    private readonly database: Database,
+    private readonly database: SchedulerDatabase,
     private readonly repository: SendResultsRepository,
     private readonly deliveriesRepository: DeliveriesRepository,
     private readonly deliveriesService: DeliveriesService,
-    private readonly clock: Clock,
   ) {}
 
   addResult(attempt: FinishedAttempt): void {
@@ -60,23 +57,6 @@ export class ResultRecorderService {
       return lockedAttempts;
     });
     for (const attempt of recordedAttempts) this.pendingAttempts.delete(attempt);
-  }
-
-  /** Fails deliveries whose lease or send window has expired. */
-  failStaleDeliveries(): Promise<void> {
-    return this.database.transaction(async (transaction) => {
-      const currentTime = this.clock.getCurrentTime();
-      const userIds = await this.repository.lockUsersWithStaleDeliveries(
-        transaction,
-        currentTime,
-        STALE_BATCH_SIZE,
-      );
-      if (userIds.length === 0) return;
-
-      const keys = await this.repository.failStaleDeliveries(transaction, userIds, currentTime);
-      await this.deliveriesService.refreshMessageStates(transaction, keys);
-      await this.deliveriesRepository.refreshNextDueAt(transaction, userIds);
-    });
   }
 
   private async recordResults(

@@ -12,6 +12,7 @@ import { OccurrenceStarterService } from './occurrence-starter.service.js';
 import { type FinishedAttempt, ResultRecorderService } from './result-recorder.service.js';
 import { SendQueueRepository } from './send-queue.repository.js';
 import { SerialTask } from './serial-task.js';
+import { StaleDeliveriesService } from './stale-deliveries.service.js';
 
 /** Bounds the time until this process sees work that another process or a request has added. */
 const IDLE_POLL_INTERVAL_MS = 100;
@@ -45,7 +46,7 @@ export class SchedulerService implements OnApplicationBootstrap, BeforeApplicati
   );
 
   private readonly staleTask = this.createTask('failStaleDeliveries', () =>
-    this.recorder.failStaleDeliveries(),
+    this.staleDeliveriesService.failStaleDeliveries(),
   );
 
   constructor(
@@ -53,6 +54,7 @@ export class SchedulerService implements OnApplicationBootstrap, BeforeApplicati
     private readonly starter: OccurrenceStarterService,
     private readonly sender: DeliverySenderService,
     private readonly recorder: ResultRecorderService,
+    private readonly staleDeliveriesService: StaleDeliveriesService,
     private readonly config: Config,
     private readonly clock: Clock,
   ) {}

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { Database } from '../database/database.js';
 import { userClaimAt } from '../database/schema/users.js';
 import { getSendWindowStart, SEND_WINDOW_MS } from '../deliveries/delivery-transitions.js';
 import type { MessageKey } from '../deliveries/message-key.js';
 import { isStartable } from './due-messages.repository.js';
+import { SchedulerDatabase } from './scheduler-database.js';
 
 export type ClaimedDelivery = {
   userId: string;
@@ -22,7 +22,7 @@ type DueTimes = Record<'startAt' | 'claimAt' | 'staleAt', number>;
 
 @Injectable()
 export class SendQueueRepository {
-  constructor(private readonly database: Database) {}
+  constructor(private readonly database: SchedulerDatabase) {}
 
   /** Returns, in epoch milliseconds, when each scheduler step next has work; Infinity if never. */
   async findDueTimes(excludedKeys: MessageKey[]): Promise<DueTimes> {

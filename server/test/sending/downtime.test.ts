@@ -52,6 +52,16 @@ describe('after downtime', () => {
     ]);
   });
 
+  it('a repeat reaches its current occurrence within one tick', async () => {
+    const { app } = await createDueMessage({ repeat: 'daily' });
+    app.clock.advanceBy(30 * DAY_MS);
+
+    await app.get(SchedulerService).runTick();
+    await app.get(SchedulerService).waitUntilIdle();
+
+    expect(listAttemptedNumbers(app)).toEqual([LENA.phoneE164]);
+  });
+
   it('a repeat continues', async () => {
     const { app, message, getMessage } = await createDueMessage({ repeat: 'daily' });
     app.clock.advanceBy(3 * DAY_MS - HOUR_MS);

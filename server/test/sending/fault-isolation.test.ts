@@ -27,7 +27,7 @@ async function lockUser(app: TestApp, userId: string): Promise<() => Promise<unk
 }
 
 describe('a slow send', () => {
-  it('does not hold up another user while a send slot is free', async () => {
+  it('does not block another user while a send slot is free', async () => {
     const { app } = await createDueMessage();
     await startSend(app, LENA.phoneE164);
 
@@ -113,6 +113,19 @@ describe('a user who is locked by a long transaction', () => {
   });
 });
 
+describe('requests that exhaust the connection pool', () => {
+  it('do not delay a text', async () => {
+    const { app } = await createDueMessage();
+    const worker = await startProcess(app, { databasePoolSize: 1 });
+    const client = await worker.database.pool.connect();
+    onTestFinished(() => client.release());
+
+    await runScheduler(worker);
+
+    expect(listAttemptedNumbers(app)).toEqual([LENA.phoneE164]);
+  });
+});
+
 describe('a database fault', () => {
   it('loses no result when the connection drops while it is recorded', async () => {
     const { app, listDeliveries } = await createDueMessage();
@@ -128,7 +141,7 @@ describe('a database fault', () => {
     expect(await listDeliveries()).toMatchObject([{ state: 'sent', attemptCount: 1 }]);
   });
 
-  it('starts no send under a lease that a slow claim has used up', async () => {
+  it('starts no send after a claim that exceeded the start deadline', async () => {
     const { app, listDeliveries } = await createDueMessage();
     const repository = app.get(SendQueueRepository);
     const claimDueDeliveries = repository.claimDueDeliveries.bind(repository);
