@@ -1,5 +1,5 @@
 import { type DeepValue, useForm, useSelector } from '@tanstack/react-form';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { showErrorToast } from '@/components/ui';
@@ -38,14 +38,11 @@ export function useDraftForm<Values extends Record<string, unknown>, Input>({
     }
   }
 
-  const updateValues = useCallback(
-    (changes: Partial<Values>) => {
-      for (const [field, value] of Object.entries(changes)) {
-        form.setFieldValue(field, value as DeepValue<Values, string>);
-      }
-    },
-    [form],
-  );
+  function updateValues(changes: Partial<Values>) {
+    for (const [field, value] of Object.entries(changes)) {
+      form.setFieldValue(field, value as DeepValue<Values, string>);
+    }
+  }
 
   function handleFailure(error: unknown) {
     setFailure({ error, values: form.state.values });

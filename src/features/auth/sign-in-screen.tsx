@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { AppMark, Screen, ScreenFooter, Text } from '@/components/ui';
+import { useIsShortWindow } from '@/lib/use-is-short-window';
 
 import { useSignIn } from './api';
 import { GoogleButton } from './components/google-button';
@@ -9,6 +10,7 @@ import { SignInNotice } from './components/sign-in-notice';
 
 export function SignInScreen() {
   const signIn = useSignIn();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen>
@@ -18,7 +20,7 @@ export function SignInScreen() {
           <Text variant="heading">Sendcue</Text>
         </View>
         <View className="grow justify-center gap-12 pb-12">
-          <SampleConversation />
+          {!isShortWindow && <SampleConversation />}
           <View className="gap-3">
             <Text role="heading" variant="display">
               Write it now.{'\n'}It arrives on time.

@@ -46,7 +46,7 @@ export function NumberFields({ form, variant }: NumberFieldsProps) {
     variant === 'inline' ? { label, placeholder: label, isLabelHidden: true } : { label };
 
   return (
-    <View className="gap-3">
+    <View className={variant === 'sheet' ? 'gap-4 pt-1.5' : 'gap-3'}>
       <form.Field name="name">
         {(field) => (
           <TextField

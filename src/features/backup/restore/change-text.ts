@@ -42,7 +42,7 @@ const COLUMN_LABELS: Partial<Record<SheetColumn, string>> = {
   name: 'Name',
   phone: 'Number',
   title: 'Title',
-  sourceGroupId: 'From group',
+  sourceGroupId: 'Group id',
 };
 
 const WARNINGS: Record<RestoreWarning, string> = {
@@ -142,5 +142,5 @@ function formatSchedule(
   formatter: DateFormatter,
 ): string {
   const text = `${formatDayAndTime(nextRunAt, formatter)}, to ${formatPersonCount(recipientCount)}`;
-  return repeat === 'none' ? text : `${text} · ${REPEAT_LABELS[repeat]}`;
+  return repeat === 'none' ? text : `${text}\nRepeat: ${REPEAT_LABELS[repeat]}`;
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { CardSegment, EmptyState, List, SectionHeader, Text, TextButton } from '@/components/ui';
+import { Banner, CardSegment, EmptyState, List, SectionHeader, TextButton } from '@/components/ui';
 import { formatCount } from '@/lib/text';
 
 import { openSpreadsheet } from '../open-spreadsheet';
@@ -53,7 +53,12 @@ export function PreviewList({ preview }: { preview: RestorePreview }) {
           renderContent(item)
         )
       }
-      ListHeaderComponent={items.length > 0 ? <PreviewSummary preview={preview} /> : null}
+      ListHeaderComponent={
+        <>
+          <MissingPartsBanner parts={preview.missingParts} />
+          {items.length > 0 && <PreviewSummary preview={preview} />}
+        </>
+      }
       ListEmptyComponent={
         <EmptyState
           icon="checkmark-done"
@@ -61,23 +66,29 @@ export function PreviewList({ preview }: { preview: RestorePreview }) {
           title="Nothing to restore"
           description="Your spreadsheet has no new or edited rows. Deleting a row there never deletes anything here."
           action={{ ...openButtonProps, variant: 'accent' }}
-          className="pt-24"
+          className={preview.missingParts.length > 0 ? 'py-2' : 'pt-24'}
         />
       }
-      ListFooterComponent={<MissingPartsNote parts={preview.missingParts} />}
     />
   );
 }
 
-function MissingPartsNote({ parts }: { parts: RestorePreview['missingParts'] }) {
+/** Shown first, because edits under a renamed tab or column are not restored. */
+function MissingPartsBanner({ parts }: { parts: RestorePreview['missingParts'] }) {
   if (parts.length === 0) {
     return null;
   }
-  const names = parts.map(({ tab, column }) => (column ? `${column} in ${tab}` : `the ${tab} tab`));
+  const names = parts.map(({ tab, column }) =>
+    column ? `the ${column} column of ${tab}` : `the ${tab} tab`,
+  );
 
   return (
-    <Text variant="caption" color="muted" className="px-0.5 pt-4">
-      Not in the spreadsheet, so left as is: {names.join(', ')}.
-    </Text>
+    <Banner
+      tone="warning"
+      icon="help-circle-outline"
+      title="Not found in the spreadsheet"
+      description={`Nothing is restored from ${names.join(', or ')}.`}
+      className="mt-1 mb-2"
+    />
   );
 }

@@ -11,7 +11,7 @@ it.each<[Partial<RestoreRejection>, string]>([
       value: '03/04/2027 9:00',
       readings: ['2027-03-04', '2027-04-03'],
     },
-    '“03/04/2027 9:00” could be March 4 or April 3. Write it like 2027-03-04 09:00.',
+    '“03/04/2027 9:00” could be March 4 or April 3.\nWrite it like 2027-03-04 09:00.',
   ],
   [
     {
@@ -20,7 +20,7 @@ it.each<[Partial<RestoreRejection>, string]>([
       value: '27/03/28',
       readings: ['2027-03-28', '2028-03-27'],
     },
-    '“27/03/28” could be March 28, 2027 or March 27, 2028. Write it like 2027-03-28.',
+    '“27/03/28” could be March 28, 2027 or March 27, 2028.\nWrite it like 2027-03-28.',
   ],
   [
     { code: 'ambiguous_phone', value: '6592345678', readings: ['+16592345678', '+6592345678'] },

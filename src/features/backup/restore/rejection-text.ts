@@ -38,9 +38,9 @@ const REASON_FORMATTERS: Record<RejectionCode, (values: ReasonValues) => string>
     `${cell} isn’t a group’s id. Clear the ${column} cell.`,
 
   invalid_date: ({ column, cell }) =>
-    `${cell} in ${column} isn’t a date. ${formatDateHint(column)}`,
+    `${cell} in ${column} isn’t a date.\n${formatDateHint(column)}`,
   ambiguous_date: ({ column, cell, readings }) =>
-    `${cell} could be ${formatDateReadings(readings)}. ${formatDateHint(column, readings[0])}`,
+    `${cell} could be ${formatDateReadings(readings)}.\n${formatDateHint(column, readings[0])}`,
   nonexistent_date: ({ column, cell }) =>
     `${cell} in ${column} isn’t on the calendar. Check the day, month and weekday.`,
   missing_time: ({ cell }) => `${cell} has no time. Add one after the date, like 09:00.`,

@@ -65,7 +65,7 @@ describe('preview', () => {
     await renderPreview(buildRestorePreview({ changes: [buildRestoreChange({ schedule })] }));
 
     expect(
-      await screen.findByText('Mon, Jan 11 at 9:00 AM, to 6 people · Weekly'),
+      await screen.findByText('Mon, Jan 11 at 9:00 AM, to 6 people\nRepeat: Weekly'),
     ).toBeOnTheScreen();
   });
 
@@ -83,7 +83,15 @@ describe('preview', () => {
     expect(await screen.findByText('2 messages will be Cancelled')).toBeOnTheScreen();
   });
 
-  it('keeps the changes within reach of thousands of rejections', async () => {
+  it('names a missing tab when there is nothing to restore', async () => {
+    await renderPreview(
+      buildRestorePreview({ changes: [], missingParts: [{ tab: 'Groups', column: null }] }),
+    );
+
+    expect(await screen.findByText(/the Groups tab/)).toBeOnTheScreen();
+  });
+
+  it('collapses thousands of rejections above the changes', async () => {
     const rejections = Array.from({ length: 3000 }, (_, index) =>
       buildRejection({ rowNumber: index + 2 }),
     );

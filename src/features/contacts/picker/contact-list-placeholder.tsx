@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { EmptyState, ErrorState, SkeletonCard } from '@/components/ui';
 import { PHONE_ERROR_MESSAGES } from '@/lib/phone-numbers';
 import type { PhoneNumberResult } from '@rules/phone-number';
@@ -29,11 +31,13 @@ export function ContactListPlaceholder({
   }
   if (addressBook.status === 'failed') {
     return (
-      <ErrorState
-        title="Couldn’t read your contacts"
-        description="Try again, or type a number above to add it."
-        onRetry={addressBook.retryRead}
-      />
+      <View className="-my-12">
+        <ErrorState
+          title="Couldn’t read your contacts"
+          description="Try again, or type a number above to add it."
+          onRetry={addressBook.retryRead}
+        />
+      </View>
     );
   }
   if (query.trim() === '') {
@@ -43,6 +47,7 @@ export function ContactListPlaceholder({
         title="No contacts to show"
         description="Contacts that have a phone number will appear here."
         action={action}
+        className="py-4"
       />
     );
   }

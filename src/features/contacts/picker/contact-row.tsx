@@ -3,7 +3,7 @@ import { useProfile } from '@/features/profile/use-profile';
 
 import type { ContactEntry } from '../address-book/contact-entries';
 import { PersonRowLayout } from '../person-row';
-import { describeEntry } from './picker-text';
+import { describeEntry, preventNumberWrap } from './picker-text';
 import type { Selection } from './use-selection';
 
 type ContactRowProps = { entry: ContactEntry; selection: Selection; onFix: () => void };
@@ -34,7 +34,7 @@ export function ContactRow({ entry, selection, onFix }: ContactRowProps) {
       aria-checked={isSelected}
       onPress={() => (isSelected ? selection.removePerson(person) : selection.addPerson(person))}
     >
-      <PersonRowLayout name={name} title={title} subtitle={subtitle}>
+      <PersonRowLayout name={name} title={title} subtitle={preventNumberWrap(subtitle)}>
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
           color={isSelected ? 'accent' : 'muted'}

@@ -4,7 +4,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import {
   Button,
-  EmptyState,
   FormScreen,
   SectionHeader,
   showWarningToast,
@@ -18,6 +17,7 @@ import type { AddressBook } from '../address-book/use-address-book';
 import { NumberFields, useNumberForm } from '../number-form';
 import type { Person } from '../person';
 import type { PickerRequest } from '../pick-contacts';
+import { PermissionNotice } from './permission-notice';
 import { PICKER_TITLE, SELECTION_LIMIT_MESSAGE } from './picker-text';
 
 type NoPermissionViewProps = { request: PickerRequest; addressBook: AddressBook };
@@ -28,9 +28,8 @@ export function NoPermissionView({ request, addressBook }: NoPermissionViewProps
   const isValid = useSelector(form.store, (state) => state.isValid);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { discardSheet, closeForm } = useDiscardGuard(isDirty);
-  const isDenied = addressBook.permission === 'denied';
 
-  // On a small phone the number field and its error are below the explanation, out of view.
+  // With large text, the number field and its error can be out of view.
   useEffect(() => {
     if (!isValid) {
       scrollRef.current?.scrollToEnd({ animated: false });
@@ -53,18 +52,7 @@ export function NoPermissionView({ request, addressBook }: NoPermissionViewProps
       header={<StackHeader isModal title={PICKER_TITLE} />}
       footer={<Button label="Add number" onPress={() => void form.handleSubmit()} />}
     >
-      <EmptyState
-        icon={isDenied ? 'lock-closed-outline' : 'people-outline'}
-        tone={isDenied ? 'warning' : 'accent'}
-        title={isDenied ? 'Contacts are turned off' : 'Pick from your contacts'}
-        description="Allow access to pick people from your phone. Only the people you pick are saved to your account."
-        action={{
-          variant: 'secondary',
-          label: isDenied ? 'Open device settings' : 'Continue',
-          onPress: isDenied ? addressBook.openSettings : addressBook.requestPermission,
-        }}
-        className="pt-8 pb-5"
-      />
+      <PermissionNotice addressBook={addressBook} />
       <SectionHeader title="Or enter a number" />
       <NumberFields variant="inline" form={form} />
       {discardSheet}

@@ -52,6 +52,11 @@ export function describeEntry(
   };
 }
 
+/** Replaces the spaces and hyphens inside a phone number with their no-break forms. */
+export function preventNumberWrap(text: string): string {
+  return text.replace(/([\d)]) (?=\d)/g, '$1\u00A0').replace(/-(?=\d)/g, '\u2011');
+}
+
 export function formatConfirmLabel(addedCount: number, removedCount: number): string {
   if (addedCount > 0 && removedCount > 0) {
     return `Add ${addedCount}, remove ${removedCount}`;

@@ -26,7 +26,6 @@ export function useNumberFixes(onFix: (person: Person) => void) {
 
   const fixSheet = editedEntry?.phone.isValid === false && (
     <NumberSheet
-      key={editedEntry.key}
       isOpen={isOpen}
       title="Fix number"
       description={`${PHONE_ERROR_MESSAGES[editedEntry.phone.error]} The contact on your phone won’t be changed.`}

@@ -87,6 +87,14 @@ describe('an existing group', () => {
     expect(screen.root).toHaveTextContent(/Lena Vogel.*Amara Obi.*Daniel Kim/);
   });
 
+  it('lists a nameless member last', async () => {
+    await renderExistingGroup({ members: [{ ...AMARA, name: '' }, DANIEL] });
+
+    await screen.findByText('Daniel Kim');
+
+    expect(screen.root).toHaveTextContent(/Daniel Kim.*No name/);
+  });
+
   it('merges a typed number into the member who has it', async () => {
     await renderExistingGroup();
 

@@ -1,7 +1,7 @@
 import type { Person } from '@/features/contacts/person';
 import { normalizeSearchText, compareStrings } from '@/lib/text';
 
-/** Orders by name, with unsaved members first so that an addition to a long list is visible. */
+/** Orders by name, nameless last. Unsaved members come first, so that an addition is visible. */
 export function sortMembers(members: Person[], savedMembers: Person[] = []): Person[] {
   const savedPhones = new Set(savedMembers.map((member) => member.phoneE164));
 
@@ -13,7 +13,9 @@ export function sortMembers(members: Person[], savedMembers: Person[] = []): Per
     }))
     .sort(
       (left, right) =>
-        Number(left.isSaved) - Number(right.isSaved) || compareStrings(left.sortKey, right.sortKey),
+        Number(left.isSaved) - Number(right.isSaved) ||
+        Number(left.sortKey === '') - Number(right.sortKey === '') ||
+        compareStrings(left.sortKey, right.sortKey),
     )
     .map(({ member }) => member);
 }

@@ -27,7 +27,7 @@ export function GroupsScreen() {
       <View className="flex-row items-center gap-1.5 px-5 pb-3">
         <Icon name="lock-closed" size={13} color="muted" />
         <Text variant="caption" color="muted" className="shrink">
-          Private to you. Everyone gets their own text.
+          Private to you. One text per person.
         </Text>
       </View>
       <List
