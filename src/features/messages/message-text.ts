@@ -1,6 +1,6 @@
 import type { Person } from '@/features/contacts/person';
 import type { Profile } from '@/features/profile/use-profile';
-import type { MessageFailure, OccurrenceSummary } from '@/lib/api/types';
+import type { MessageFailure, MessageSummary, OccurrenceSummary } from '@/lib/api/types';
 import type { DateFormatter } from '@/lib/dates';
 import { formatPersonName } from '@/lib/phone-numbers';
 import { ellipsizeText, formatCount } from '@/lib/text';
@@ -18,14 +18,9 @@ export function formatRecipientName(recipient: Person, profile: Profile): string
 export function formatPreview({
   body,
   taskTitle,
-  deadline = null,
+  deadline,
   firstRecipient,
-}: {
-  body: string;
-  taskTitle: string | null;
-  deadline?: string | null;
-  firstRecipient: Person;
-}): string {
+}: MessageSummary | MessageFailure): string {
   const text = renderMessageBody({ body, taskTitle, deadline, recipientName: firstRecipient.name });
   return text.replace(/\s+/g, ' ').trim();
 }

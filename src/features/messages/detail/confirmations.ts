@@ -74,19 +74,29 @@ function describeUnsentTexts({ state, repeat, nextRunAt }: CachedMessage): strin
 
 export function getSkipConfirmation(
   occurrenceAt: string,
-  followingOccurrenceAt: string | undefined,
+  nextOccurrences: string[] | undefined,
   formatter: DateFormatter,
 ): Confirmation {
-  const effect = followingOccurrenceAt
-    ? `It picks up again on ${formatter.formatWeekdayDate(followingOccurrenceAt)}.`
-    : 'If that’s the last one, the repeat ends.';
-
   return {
     title: `Skip ${formatter.formatWeekdayDate(occurrenceAt)}?`,
-    description: `No one gets this text at ${formatter.formatTime(occurrenceAt)} that day. ${effect}`,
+    description: `No one gets this text at ${formatter.formatTime(occurrenceAt)} that day. ${describeAfterSkip(nextOccurrences, formatter)}`,
     confirmLabel: 'Skip this one',
     dismissLabel: 'Keep it',
   };
+}
+
+/** `nextOccurrences` starts with the skipped one, and is undefined until the detail has loaded. */
+function describeAfterSkip(
+  nextOccurrences: string[] | undefined,
+  formatter: DateFormatter,
+): string {
+  if (!nextOccurrences) {
+    return 'Any later repeats still go out.';
+  }
+  const [, followingOccurrenceAt] = nextOccurrences;
+  return followingOccurrenceAt
+    ? `It picks up again on ${formatter.formatWeekdayDate(followingOccurrenceAt)}.`
+    : 'It’s the last one, so the repeat ends.';
 }
 
 /** Returns null when resending `deliveries` needs no warning. */

@@ -14,8 +14,8 @@ import {
   DAY_MS,
 } from '@/test/factories';
 import { buildFailedDelivery } from '@/test/failure-factories';
-import { pressButton } from '@/test/user-actions';
 import { renderWithProviders } from '@/test/render';
+import { pressButton } from '@/test/user-actions';
 
 import { MessageDetailScreen } from './message-detail-screen';
 
@@ -100,7 +100,7 @@ describe('content', () => {
         repeatUntil: '2027-03-01',
         nextOccurrences: [1, 2, 3].map((dayCount) => buildInstant(dayCount * DAY_MS)),
       },
-      'Daily until Mar 1 · then Jan 10 and Jan 11',
+      'Daily · then Jan 10 and Jan 11 · ends Mar 1',
     ],
     ['a cancelled message', { state: 'cancelled' }, 'Cancelled before anything was sent'],
     ['a task', { deadline: '2027-01-11' }, 'Due Mon, Jan 11'],
@@ -186,6 +186,16 @@ describe('actions', () => {
         { body: { occurrenceAt: sendAt } },
       ]),
     );
+  });
+
+  it('says that skipping the last occurrence ends the repeat', async () => {
+    const sendAt = buildInstant(DAY_MS);
+    const api = createDetailApi({ repeat: 'daily', sendAt, nextOccurrences: [sendAt] });
+    await renderWithProviders(<MessageDetailScreen />, { api });
+
+    await pressButton('Skip');
+
+    expect(screen.getByText(/It’s the last one, so the repeat ends\.$/)).toBeOnTheScreen();
   });
 
   it('resends a text that is known to have failed without asking', async () => {

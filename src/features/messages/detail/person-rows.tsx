@@ -44,7 +44,7 @@ function PersonRow({ person, isNumberShown, badge, caption }: PersonRowProps) {
       <RecipientAvatar recipient={person} />
       {/* The badge wraps under the text on a narrow screen and with large text. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="shrink grow basis-[100px]">
+        <View className="shrink grow basis-[132px]">
           <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>

@@ -62,14 +62,17 @@ function formatCountdown(nextRunAt: string, currentTime: Date): string {
     : `Sends in ${formatDistanceStrict(nextRunAt, currentTime)}`;
 }
 
-/** Returns "Weekly until Mar 1 · then Jan 18 and Jan 25". */
+/** Returns "Weekly · then Jan 18 and Jan 25 · ends Mar 1". */
 function formatRepeatCaption(
   { repeat, repeatUntil, nextOccurrences = [] }: CachedMessage,
   formatter: DateFormatter,
 ): string {
-  const rule = repeatUntil
-    ? `${REPEAT_LABELS[repeat]} until ${formatter.formatLocalDate(repeatUntil)}`
-    : REPEAT_LABELS[repeat];
   const laterDates = nextOccurrences.slice(1).map(formatter.formatDate);
-  return laterDates.length > 0 ? `${rule} · then ${laterDates.join(' and ')}` : rule;
+  return [
+    REPEAT_LABELS[repeat],
+    laterDates.length > 0 && `then ${laterDates.join(' and ')}`,
+    repeatUntil && `ends ${formatter.formatLocalDate(repeatUntil)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

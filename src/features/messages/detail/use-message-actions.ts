@@ -68,7 +68,7 @@ export function useMessageActions(message: Local<CachedMessage>) {
     if (nextRunAt === null) {
       return;
     }
-    requestAction(getSkipConfirmation(nextRunAt, nextOccurrences?.[1], formatter), async () => {
+    requestAction(getSkipConfirmation(nextRunAt, nextOccurrences, formatter), async () => {
       await skipMutation.mutateAsync({ id, occurrenceAt: nextRunAt });
       showSuccessToast(`Skipped ${formatter.formatWeekdayDate(nextRunAt)}`);
     });

@@ -43,6 +43,20 @@ it('shows the next occurrence of a running repeat', async () => {
   expect(await screen.findByRole('button', { name: 'Send, Mon, Jan 11 · 9:00 AM' })).toBeVisible();
 });
 
+it('names the 31st for a monthly repeat whose next occurrence is February 28', async () => {
+  await renderEdit(
+    buildMessage({
+      repeat: 'monthly',
+      sendAt: '2026-12-31T17:00:00.000Z',
+      nextRunAt: '2027-02-28T17:00:00.000Z',
+    }),
+  );
+
+  await pressButton(/^Repeat/);
+
+  expect(screen.getByRole('radio', { name: /^Monthly, On the 31st/ })).toBeVisible();
+});
+
 it('sends only the body after a text edit', async () => {
   const api = await renderEdit(buildMessage(RUNNING_REPEAT));
   await fillField('Message', 'New text');

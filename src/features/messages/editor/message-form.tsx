@@ -7,6 +7,7 @@ import { InsertTemplateButton } from '@/features/templates/components/insert-tem
 import { SaveAsTemplateButton } from '@/features/templates/components/save-as-template-button';
 import { useScrollToError } from '@/lib/use-scroll-to-error';
 
+import { getDisplayedSendAt } from './message-draft';
 import { MessageFormFooter } from './message-form-footer';
 import { RecipientsField } from './recipients/recipients-field';
 import { ScheduleSection } from './schedule-section';
@@ -25,6 +26,7 @@ export function MessageForm({ title, submitLabel, banner, ...options }: MessageF
   const { editedMessage } = options;
   const form = useMessageForm(options);
   const { values: draft, errors, updateValues } = form;
+  const isSendAtKept = editedMessage && draft.sendAt === getDisplayedSendAt(editedMessage);
   const recipientsRef = useRef<View>(null);
   const bodyRef = useRef<View>(null);
   const scheduleRef = useRef<View>(null);
@@ -83,7 +85,12 @@ export function MessageForm({ title, submitLabel, banner, ...options }: MessageF
           </Text>
         </View>
         <View ref={scheduleRef} collapsable={false}>
-          <ScheduleSection draft={draft} errors={errors} onChange={updateValues} />
+          <ScheduleSection
+            draft={draft}
+            keptSchedule={isSendAtKept ? editedMessage : undefined}
+            errors={errors}
+            onChange={updateValues}
+          />
         </View>
       </View>
       {form.discardSheet}

@@ -9,6 +9,7 @@ import type { MessageDraft } from './message-draft';
 import { listSendTimeWarnings, type SendTimeWarning } from './send-time-warnings';
 import { TaskRow } from './task-row';
 import { FieldNote, type FieldNoteProps } from '../components/field-note';
+import type { Schedule } from '../schedule/schedule';
 import { ScheduleFields } from '../schedule/schedule-fields';
 import { formatShortDateTime } from '../schedule/schedule-text';
 import { suggestSendAt } from '../schedule/suggest-send-at';
@@ -23,11 +24,12 @@ const WARNING_NOTES: Record<SendTimeWarning, Pick<FieldNoteProps, 'icon' | 'text
 
 type ScheduleSectionProps = {
   draft: MessageDraft;
+  keptSchedule: Schedule | undefined;
   errors: FormErrors<MessageDraft>;
   onChange: (changes: Partial<MessageDraft>) => void;
 };
 
-export function ScheduleSection({ draft, errors, onChange }: ScheduleSectionProps) {
+export function ScheduleSection({ draft, keptSchedule, errors, onChange }: ScheduleSectionProps) {
   const profile = useProfile();
   const formatter = useDateFormatter();
   const [appliedSuggestion, setAppliedSuggestion] = useState<string | null>(null);
@@ -57,6 +59,7 @@ export function ScheduleSection({ draft, errors, onChange }: ScheduleSectionProp
       <SectionHeader title="When" className="pt-1.5 pb-1" />
       <ScheduleFields
         schedule={draft}
+        keptSchedule={keptSchedule}
         errors={errors}
         presetIds={PRESET_IDS}
         onChange={onChange}

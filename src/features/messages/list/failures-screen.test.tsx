@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 
 import { createApiStub } from '@/test/api-stub';
 import { buildFailureList } from '@/test/failure-factories';
-import { pressButton } from '@/test/user-actions';
 import { renderWithProviders } from '@/test/render';
+import { pressButton } from '@/test/user-actions';
 
 import { FailuresScreen } from './failures-screen';
 

@@ -28,14 +28,14 @@ export function getRowStatus(
     const text = `${latestOccurrence.failedCount} of ${countDeliveries(latestOccurrence)} failed`;
     captions.push({ text, color: 'warning' });
   }
-  if (groupName) {
-    captions.push({ text: groupName, icon: 'people-outline' });
-  }
   if (repeat !== 'none') {
     captions.push({ text: REPEAT_LABELS[repeat], icon: 'repeat' });
   }
   if (deadline) {
     captions.push({ text: `Due ${formatter.formatLocalDate(deadline)}`, icon: 'flag-outline' });
+  }
+  if (groupName) {
+    captions.push({ text: groupName, icon: 'people-outline' });
   }
   return { state, captions };
 }

@@ -15,14 +15,18 @@ const REPEATS = Object.keys(REPEAT_LABELS) as Repeat[];
 
 type RepeatRowProps = {
   schedule: Schedule;
+  keptSchedule: Schedule | undefined;
   error: string | undefined;
   onChange: (changes: Partial<Schedule>) => void;
 };
 
-export function RepeatRow({ schedule, error, onChange }: RepeatRowProps) {
+export function RepeatRow({ schedule, keptSchedule, error, onChange }: RepeatRowProps) {
   const formatter = useDateFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
+  // A running repeat counts from its first send, so one on the 31st can show February 28 as next.
+  const getAnchorTime = (repeat: Repeat) =>
+    repeat === keptSchedule?.repeat ? keptSchedule.sendAt : schedule.sendAt;
 
   return (
     <>
@@ -40,7 +44,7 @@ export function RepeatRow({ schedule, error, onChange }: RepeatRowProps) {
             <OptionRow
               key={repeat}
               title={REPEAT_LABELS[repeat]}
-              subtitle={describeRepeatDays(repeat, schedule.sendAt, formatter)}
+              subtitle={describeRepeatDays(repeat, getAnchorTime(repeat), formatter)}
               isSelected={repeat === schedule.repeat}
               onPress={() =>
                 onChange(repeat === 'none' ? { repeat, repeatUntil: null } : { repeat })

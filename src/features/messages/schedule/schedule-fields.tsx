@@ -15,6 +15,8 @@ import { FieldErrorNote, FieldNote } from '../components/field-note';
 
 type ScheduleFieldsProps = {
   schedule: Schedule;
+  /** The saved schedule of an edited message, for as long as its time is unchanged. */
+  keptSchedule?: Schedule;
   errors: FormErrors<Schedule>;
   presetIds: TimePresetId[];
   onChange: (changes: Partial<Schedule>) => void;
@@ -27,6 +29,7 @@ type ScheduleFieldsProps = {
 /** The time presets, the send time and the repeat. */
 export function ScheduleFields({
   schedule,
+  keptSchedule,
   errors,
   presetIds,
   onChange,
@@ -53,7 +56,12 @@ export function ScheduleFields({
         )}
         {!errors.sendAt && sendTimeNotes}
         <Divider />
-        <RepeatRow schedule={schedule} error={errors.repeatUntil} onChange={onChange} />
+        <RepeatRow
+          schedule={schedule}
+          keptSchedule={keptSchedule}
+          error={errors.repeatUntil}
+          onChange={onChange}
+        />
         {children}
       </Card>
     </View>

@@ -34,6 +34,10 @@ describe('listTimePresets', () => {
     expect(getPresetTimes('2027-01-10T12:00-05:00')).not.toHaveProperty('Mon 9 AM');
   });
 
+  it('says "Next Mon" on a Monday, when "Mon" would mean today', () => {
+    expect(getPresetTimes('2027-01-11T08:00-05:00')['Next Mon']).toBe('2027-01-18T14:00:00.000Z');
+  });
+
   it('labels the presets for a 24-hour clock', () => {
     const labels = Object.keys(getPresetTimes('2027-01-08T10:00-05:00', TIME_ZONE, true));
 

@@ -22,11 +22,16 @@ export function listTimePresets({
   const evening = setLocalHour(currentTime, EVENING_HOUR, timeZone);
   const tomorrow = setLocalHour(tomorrowDate, MORNING_HOUR, timeZone);
   const monday = setLocalHour(mondayDate, MORNING_HOUR, timeZone);
+  const isMonday = localNoon.isoWeekday() === 1;
   const presets: TimePreset[] = [
     { id: 'inOneHour', label: 'In 1 hour', sendAt: getTimeInOneHour(currentTime) },
     { id: 'thisEvening', label: formatHour(evening), sendAt: evening },
     { id: 'tomorrowMorning', label: `Tomorrow ${formatHour(tomorrow)}`, sendAt: tomorrow },
-    { id: 'mondayMorning', label: `Mon ${formatHour(monday)}`, sendAt: monday },
+    {
+      id: 'mondayMorning',
+      label: isMonday ? 'Next Mon' : `Mon ${formatHour(monday)}`,
+      sendAt: monday,
+    },
   ];
 
   return presets.filter(

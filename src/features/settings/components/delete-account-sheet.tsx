@@ -1,9 +1,10 @@
 import { ConfirmSheet, FieldErrorText, type SheetControlProps, Text } from '@/components/ui';
 import { useDeleteAccount } from '@/features/auth/api';
-import { getErrorMessage } from '@/lib/api/errors';
+import { useErrorMessage } from '@/features/sync/hooks';
 
 export function DeleteAccountSheet({ isOpen, onClose }: SheetControlProps) {
   const deleteAccount = useDeleteAccount();
+  const errorMessage = useErrorMessage(deleteAccount.error);
 
   function closeSheet() {
     deleteAccount.reset();
@@ -25,7 +26,7 @@ export function DeleteAccountSheet({ isOpen, onClose }: SheetControlProps) {
       <Text color="muted">
         A backup spreadsheet stays in your Drive, and Sendcue loses access to it.
       </Text>
-      {deleteAccount.error && <FieldErrorText error={getErrorMessage(deleteAccount.error)} />}
+      {errorMessage !== undefined && <FieldErrorText error={errorMessage} />}
     </ConfirmSheet>
   );
 }
