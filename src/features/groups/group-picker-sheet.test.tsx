@@ -9,6 +9,7 @@ import { renderWithProviders } from '@/test/render';
 import { GroupPickerSheet } from './group-picker-sheet';
 
 jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+jest.useFakeTimers();
 
 async function renderSheet(groups: Group[]) {
   const handlers = { onSelect: jest.fn(), onClose: jest.fn() };

@@ -121,9 +121,12 @@ function describeRefusedInput(change: PendingChange, refusal: ApiError): ChangeD
       fix: { label: 'Pick a new time', href },
     };
   }
+  // A cancel on another device also makes an edit stale, but saving again cannot replace it.
+  const hasEnded = getMessageSnapshot(change)?.nextRunAt === null;
+  if (refusal.code === 'message_not_editable' || hasEnded) {
+    return { ...defaults, ...describeLateEdit(change) };
+  }
   switch (refusal.code) {
-    case 'message_not_editable':
-      return { ...defaults, ...describeLateEdit(change) };
     case 'stale_write':
       return {
         ...defaults,

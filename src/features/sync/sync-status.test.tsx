@@ -66,6 +66,17 @@ it('says that an edit lost to a newer one, and quotes it', async () => {
   expect(screen.getByText(/newer change was made on another device.*“At 3”/)).toBeVisible();
 });
 
+it('offers to send an edit as new when it lost to a cancel', async () => {
+  const snapshot = buildMessage({ state: 'cancelled' });
+
+  await renderWithQueue(<QueueStatus />, [
+    buildMutation({ action: 'update', snapshot, refusal: STALE_WRITE }),
+  ]);
+
+  expect(screen.getByText(/was cancelled before your changes synced/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Send as new' })).toBeVisible();
+});
+
 it('does not offer to copy a repeat that was sending when its edit arrived', async () => {
   const snapshot = buildMessage({ state: 'sending', nextRunAt: buildInstant(DAY_MS) });
   const refusal = buildErrorReply(409, 'message_not_editable').body;

@@ -7,6 +7,7 @@ import { getErrorCode } from '@/lib/api/errors';
 import type { ContactsPermission } from '@/lib/contacts-service';
 import { useServices } from '@/lib/services';
 import { formatCount } from '@/lib/text';
+import { MAX_BACKUP_CONTACT_COUNT, MAX_CONTACTS_BACKUP_MB } from '@rules/limits';
 
 import { useBackUpContacts } from '../api';
 import { GoogleAccessSheet } from './google-access';
@@ -101,7 +102,7 @@ function formatError(error: Error): string | undefined {
   switch (getErrorCode(error)) {
     case 'payload_too_large':
     case 'validation_failed':
-      return 'Your address book is too large. Sendcue can back up 20,000 contacts or 5 MB.';
+      return `Your address book is too large. Sendcue can back up ${formatCount(MAX_BACKUP_CONTACT_COUNT, 'contact')} or ${MAX_CONTACTS_BACKUP_MB} MB.`;
     // An error without a code comes from the device, not from the API.
     case undefined:
       return DEVICE_ERROR_MESSAGE;

@@ -11,6 +11,7 @@ import { renderWithQueue } from '@/test/sync/render-with-queue';
 import { GroupsScreen } from './groups-screen';
 
 jest.mock('expo-router', () => jest.requireActual('@/test/router-mock'));
+jest.useFakeTimers();
 
 function renderGroups(groups: Group[]) {
   const api = createApiStub();

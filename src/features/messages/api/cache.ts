@@ -92,10 +92,9 @@ export function reconcileDetails(queryClient: QueryClient, rows: MessageSummary[
       // The edit may have changed recipients, which a row does not list.
       queryClient.removeQueries({ queryKey, type: 'inactive' });
     } else if (detail.state !== row.state || detail.nextRunAt !== row.nextRunAt) {
-      const nextOccurrences = row.nextRunAt === null ? [] : [row.nextRunAt];
       queryClient.setQueriesData(
         { queryKey, type: 'inactive' },
-        { ...detail, ...row, nextOccurrences },
+        { ...detail, ...row, nextOccurrences: undefined },
       );
     }
   }
