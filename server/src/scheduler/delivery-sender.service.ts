@@ -1,4 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { Clock } from '../common/clock.js';
 import { Config } from '../config/config.js';
 import type { AttemptResult } from '../deliveries/delivery-transitions.js';
@@ -11,6 +12,10 @@ import { type ClaimedDelivery, SendQueueRepository } from './send-queue.reposito
  * each claim waits for the commit of the previous one.
  */
 const BATCH_SIZE = 50;
+/** Sends faster than this would leave their slots unused for much of the time during each claim. */
+const FAST_SEND_DURATION_MS = 100;
+/** A claimed delivery cannot be cancelled, so one that waits longer for a slot is released. */
+const MAX_SLOT_WAIT_MS = 200;
 
 const UNKNOWN_RESULT: SmsSendResult = { status: 'failed', error: 'outcome_unknown' };
 
@@ -19,13 +24,17 @@ const UNKNOWN_RESULT: SmsSendResult = { status: 'failed', error: 'outcome_unknow
 export class DeliverySenderService {
   private readonly logger = new Logger(DeliverySenderService.name);
   private readonly activeSends = new Set<Promise<void>>();
+  private readonly runInSendSlot: LimitFunction;
+  private lastSendDurationMs = Infinity;
 
   constructor(
     private readonly repository: SendQueueRepository,
     private readonly smsSender: SmsSender,
     private readonly config: Config,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.runInSendSlot = pLimit(config.sendConcurrency);
+  }
 
   getActiveSends(): ReadonlySet<Promise<void>> {
     return this.activeSends;
@@ -33,26 +42,36 @@ export class DeliverySenderService {
 
   /** Starts the sends of one batch without awaiting them. Returns whether the batch was full. */
   async claimDueDeliveries(onFinished: (attempt: FinishedAttempt) => void): Promise<boolean> {
-    const limit = Math.min(this.config.sendConcurrency - this.activeSends.size, BATCH_SIZE);
-    if (limit === 0) return false;
+    const limit = Math.min(this.getClaimCapacity() - this.activeSends.size, BATCH_SIZE);
+    if (limit <= 0) return false;
 
     // The lease covers one timeout for the claim to return and one for the send.
     const currentTime = this.clock.getCurrentTime();
-    const startDeadline = new Date(currentTime.getTime() + this.config.sendTimeoutMs);
+    const claimDeadlineMs = currentTime.getTime() + this.config.sendTimeoutMs;
     const deliveries = await this.repository.claimDueDeliveries({
       currentTime,
-      leaseExpiresAt: new Date(startDeadline.getTime() + this.config.sendTimeoutMs),
+      leaseExpiresAt: new Date(claimDeadlineMs + this.config.sendTimeoutMs),
       limit,
     });
 
+    const slotDeadlineMs = this.clock.getCurrentTime().getTime() + MAX_SLOT_WAIT_MS;
+    const startDeadline = new Date(Math.min(claimDeadlineMs, slotDeadlineMs));
     for (const delivery of deliveries) {
-      const activeSend = this.attemptDelivery(delivery, startDeadline).then((result) => {
+      const attempt = this.runInSendSlot(() => this.attemptDelivery(delivery, startDeadline));
+      const activeSend = attempt.then((result) => {
         this.activeSends.delete(activeSend);
         onFinished({ delivery, result, finishedAt: this.clock.getCurrentTime() });
       });
       this.activeSends.add(activeSend);
     }
     return deliveries.length === limit;
+  }
+
+  /** While sends are fast, deliveries are claimed ahead, so that a slot is reused at once. */
+  private getClaimCapacity(): number {
+    const { sendConcurrency } = this.config;
+    const isSenderFast = this.lastSendDurationMs < FAST_SEND_DURATION_MS;
+    return isSenderFast ? Math.floor(sendConcurrency * 1.5) : sendConcurrency;
   }
 
   private async attemptDelivery(
@@ -63,9 +82,13 @@ export class DeliverySenderService {
     if (delivery.quotaCount > this.config.dailySmsLimit) {
       return { status: 'blocked', error: 'quota_exceeded' };
     }
+    const startedAt = this.clock.getCurrentTime();
     // A send that outlasts its lease could overlap the user's next send in another process.
-    if (this.clock.getCurrentTime() > startDeadline) return { status: 'released' };
-    return this.sendWithTimeout(delivery);
+    if (startedAt > startDeadline) return { status: 'released' };
+
+    const result = await this.sendWithTimeout(delivery);
+    this.lastSendDurationMs = this.clock.getCurrentTime().getTime() - startedAt.getTime();
+    return result;
   }
 
   private async sendWithTimeout(delivery: ClaimedDelivery): Promise<SmsSendResult> {
