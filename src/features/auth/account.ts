@@ -77,7 +77,7 @@ export function createAccount(services: AppServices, sessionStore: SessionStore)
     const stopFunctions = [() => storage.setReadOnly(true), startConnectivityMonitor(api)];
     if (session) {
       stopFunctions.push(
-        queue.start(),
+        queue.startWorker(),
         startMessagePolling(clients, serverClock),
         onlineManager.subscribe(refreshCache),
         focusManager.subscribe(refreshCache),

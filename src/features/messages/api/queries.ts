@@ -70,12 +70,12 @@ export function useMessages(options: ListParams): PagedQueryState<Local<MessageS
     return list || params.search || localRows.length > 0 ? localRows : undefined;
   }, [list, isUnavailable, mutations, params, queryClient]);
 
-  function refetch() {
+  function refetchList() {
     truncateList(queryClient, params);
     return query.refetch();
   }
 
-  return { ...toPagedQueryState(query, messages), refetch };
+  return { ...toPagedQueryState(query, messages), refetch: refetchList };
 }
 
 /** Without an `id` there is nothing to load, as in the editor of a new message. */

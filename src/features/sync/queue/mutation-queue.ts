@@ -106,5 +106,5 @@ export function createMutationQueue(options: MutationQueueOptions) {
     removeMutation(store, mutationId);
   }
 
-  return { store, start: worker.start, submitWrite, discardMutation };
+  return { store, startWorker: worker.startWorker, submitWrite, discardMutation };
 }

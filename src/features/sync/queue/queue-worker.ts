@@ -119,7 +119,7 @@ export function createQueueWorker(store: QueueStore, options: QueueWorkerOptions
   }
 
   /** Returns the function that stops the worker. */
-  function start() {
+  function startWorker() {
     isRunning = true;
     const subscriptions = [
       onlineManager.subscribe(resumeQueue),
@@ -134,7 +134,7 @@ export function createQueueWorker(store: QueueStore, options: QueueWorkerOptions
     };
   }
 
-  return { start, syncRecord };
+  return { startWorker, syncRecord };
 }
 
 function buildRefusedMutation(
