@@ -148,6 +148,8 @@ test.describe('a restart with the API unreachable', () => {
     await page.waitForFunction(() => JSON.stringify(localStorage).includes('Due at noon.'));
     await page.route(`${API_URL}/**`, (route) => route.abort());
     await composeMessage(page, 'Pick up the keys.');
+    // The browser's URL changes after the editor has closed.
+    await page.waitForURL('/');
     await page.reload();
     await expect(getVisibleText(page, 'Offline')).toBeVisible();
   });
