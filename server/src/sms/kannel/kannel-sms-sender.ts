@@ -16,10 +16,7 @@ const MAX_RETRY_COUNT = 18;
 const MIN_RETRY_DELAY_MS = 10;
 const MAX_RETRY_DELAY_MS = 100;
 
-/**
- * Has no queue. The scheduler claims a delivery only when one of its SEND_CONCURRENCY slots is
- * free, so a text waits in the database, where no lease or timeout is running.
- */
+/** Has no queue of its own: the scheduler limits the sends in flight to SEND_CONCURRENCY. */
 export class KannelSmsSender implements SmsSender {
   private readonly logger = new Logger(KannelSmsSender.name);
 
