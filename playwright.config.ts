@@ -17,7 +17,8 @@ const webServers: PlaywrightTestConfig['webServer'] = [
   },
   {
     // Without --clear, Metro keeps the EXPO_PUBLIC_API_URL of an earlier export.
-    command: `expo export --clear --platform web dev && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+    // Expo reads an argument that follows --clear as its value, so --output-dir comes between.
+    command: `expo export --platform web --clear --output-dir dist dev && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
     env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: APP_URL,
     timeout: BUILD_TIMEOUT_MS,
